@@ -43,6 +43,8 @@ export interface LiveWalk {
 export interface Recorder {
   store: StoreApi<RecorderState>;
   liveStore: StoreApi<LiveWalk>;
+  /** Resolves once status has left "loading". */
+  waitUntilRestored(): Promise<void>;
   /** Accepted points, extended to the latest fix. */
   getTrail(): LocationFix[][];
   start(routeId: string | null): void;

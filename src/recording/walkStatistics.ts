@@ -4,10 +4,11 @@ import { addAltitude, type ElevationState, startElevationSegment } from './eleva
 /** A shorter walk can only be discarded. */
 export const MIN_WALK_DISTANCE_M = 50;
 
-const MAX_STATIONARY_SECONDS = 120;
+export const MAX_STATIONARY_SECONDS = 120;
 const STATIONARY_RADIUS_M = 20;
 /** Below a toddler's 0.3 m/s. */
-const MIN_MOVING_SPEED_M_PER_S = 0.2;
+export const MIN_MOVING_SPEED_M_PER_S = 0.2;
+const STROLLING_SPEED_M_PER_S = 1;
 
 export interface TrackPoint extends Coordinate {
   altitudeM: number | null;
@@ -59,15 +60,15 @@ export function addStatisticsPoint(state: StatisticsState, point: TrackPoint): S
   const isMoving =
     measureDistanceM(stationaryCentre, point) > STATIONARY_RADIUS_M &&
     stepM >= intervalSeconds * MIN_MOVING_SPEED_M_PER_S;
-  const countedSeconds = isMoving
-    ? intervalSeconds
-    : Math.min(intervalSeconds, state.remainingStationarySeconds);
+  // Distance covered during a stop still takes time, or pacing to and fro would distort the pace.
+  const maxSeconds = Math.max(state.remainingStationarySeconds, stepM / STROLLING_SPEED_M_PER_S);
+  const countedSeconds = isMoving ? intervalSeconds : Math.min(intervalSeconds, maxSeconds);
   return {
     distanceM: state.distanceM + stepM,
     movingSeconds: state.movingSeconds + countedSeconds,
     remainingStationarySeconds: isMoving
       ? MAX_STATIONARY_SECONDS
-      : state.remainingStationarySeconds - countedSeconds,
+      : Math.max(0, state.remainingStationarySeconds - countedSeconds),
     stationaryCentre: isMoving ? point : stationaryCentre,
     previousPoint: point,
     elevation:

@@ -1,0 +1,74 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import type { Services } from '../services';
+import type { RecordingNotificationContent } from '../services/notifications';
+import type { Unsubscribe } from '../services/subscription';
+import { formatDistance, formatDuration, type Units } from '../utils/formatMeasurements';
+import type { LiveWalk, Recorder } from './recorderTypes';
+
+const RECORDING_TITLES: Record<LiveWalk['motion'], string> = {
+  acquiring: 'Recording your walk',
+  moving: 'Recording your walk',
+  stationary: 'Not moving',
+  vehicle: 'Too fast for a walk, so not counting',
+};
+
+function getContent(recorder: Recorder, units: Units): RecordingNotificationContent {
+  const { status, hasWriteFailure } = recorder.store.getState();
+  const { distanceM, movingSeconds, motion } = recorder.liveStore.getState();
+  const isPaused = status === 'paused';
+  const title = isPaused ? 'Walk paused' : RECORDING_TITLES[motion];
+  return {
+    title: hasWriteFailure ? 'Can’t back up this walk. Free some storage' : title,
+    body: `${formatDistance(distanceM, units, 2)} · ${formatDuration(movingSeconds)}`,
+    action: isPaused ? 'resume' : 'pause',
+  };
+}
+
+/** Shows the foreground notification from Start to Finish, and applies its Pause and Resume. */
+export function connectRecordingNotification(
+  recorder: Recorder,
+  {
+    recordingNotification,
+    crashReporter,
+  }: Pick<Services, 'recordingNotification' | 'crashReporter'>,
+  getUnits: () => Units,
+): Unsubscribe {
+  let shownContent: RecordingNotificationContent | null = null;
+  let lastCall = Promise.resolve();
+
+  function enqueueCall(call: () => Promise<void>) {
+    lastCall = lastCall.then(call).catch(error => crashReporter.reportError(error));
+  }
+
+  function hideNotification() {
+    if (shownContent) {
+      shownContent = null;
+      enqueueCall(() => recordingNotification.stop());
+    }
+  }
+
+  function syncNotification() {
+    const { status } = recorder.store.getState();
+    // A walk restored as paused starts no service: that needs a visible app and the permission.
+    if (status !== 'recording' && !(status === 'paused' && shownContent)) {
+      hideNotification();
+      return;
+    }
+    const content = getContent(recorder, getUnits());
+    if (!shallow(content, shownContent)) {
+      const method = shownContent ? 'update' : 'start';
+      shownContent = content;
+      enqueueCall(() => recordingNotification[method](content));
+    }
+  }
+
+  const subscriptions = [
+    recorder.store.subscribe(syncNotification),
+    recorder.liveStore.subscribe(syncNotification),
+    recordingNotification.onAction(action => recorder[action]()),
+  ];
+  return () => {
+    subscriptions.forEach(unsubscribe => unsubscribe());
+    hideNotification();
+  };
+}
