@@ -3,6 +3,7 @@ import type { CrashReporter } from './crashReporter';
 import type { Clock, ConnectivityService, LifecycleService } from './deviceState';
 import type { FileService } from './files';
 import type { LocationService } from './location';
+import type { MapService } from './map';
 import type { PushService, RecordingNotificationService } from './notifications';
 import type { PermissionService } from './permissions';
 import type { DateTimePickerProps, DocumentPickerService, PhotoPickerService } from './pickers';
@@ -23,6 +24,7 @@ export interface Services {
   lifecycle: LifecycleService;
   links: LinkService;
   location: LocationService;
+  map: MapService;
   permissions: PermissionService;
   photoPicker: PhotoPickerService;
   push: PushService;

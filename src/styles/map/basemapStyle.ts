@@ -1,0 +1,61 @@
+import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
+import type { Palette } from '../palettes';
+import { createGroundLayers, getLandLayerId } from './groundLayers';
+import { createLabelLayers, createPlaceLayer } from './labelLayers';
+import { OVERVIEW_TILES, REGION_TILES } from './mapAssets';
+
+const TILE_PATH = '{z}/{x}/{y}.pbf';
+
+/** These layers draw something exactly where street-level data is available. */
+export const DETAIL_LAND_LAYER_IDS = ['server', 'region'].map(getLandLayerId);
+
+export interface BasemapOptions {
+  colors: Palette;
+  assetUrl: string;
+  /** Null restricts the style to the bundled tiles. */
+  apiUrl: string | null;
+  hasLabels: boolean;
+}
+
+/**
+ * A missing tile renders blank, so three sources are stacked: the bundled overview, the server's
+ * regions and the bundled region.
+ */
+export function createBasemapStyle(options: BasemapOptions): StyleSpecification {
+  const { colors, assetUrl, apiUrl, hasLabels } = options;
+  const { minzoom, maxzoom } = REGION_TILES;
+  const detailSources: Record<string, SourceSpecification> = {
+    ...(apiUrl !== null && {
+      server: { type: 'vector', tiles: [`${apiUrl}/tiles/${TILE_PATH}`], minzoom, maxzoom },
+    }),
+    region: { type: 'vector', tiles: [`${assetUrl}/region/${TILE_PATH}`], ...REGION_TILES },
+  };
+  return {
+    version: 8,
+    glyphs: `${assetUrl}/glyphs/{fontstack}/{range}.pbf`,
+    sprite: `${assetUrl}/sprites/icons`,
+    sources: {
+      overview: { type: 'vector', tiles: [`${assetUrl}/overview/${TILE_PATH}`], ...OVERVIEW_TILES },
+      ...detailSources,
+    },
+    layers: [
+      {
+        id: 'background',
+        type: 'background',
+        paint: { 'background-color': colors.mapOverviewLand },
+      },
+      {
+        id: 'overview-water',
+        type: 'fill',
+        source: 'overview',
+        'source-layer': 'water',
+        paint: { 'fill-color': colors.mapWater },
+      },
+      ...(hasLabels ? [createPlaceLayer('overview', colors)] : []),
+      ...Object.keys(detailSources).flatMap(source => [
+        ...createGroundLayers(source, colors),
+        ...(hasLabels ? createLabelLayers(source, colors) : []),
+      ]),
+    ],
+  };
+}
