@@ -22,7 +22,8 @@ export function PointMap(props: PointMapProps): ReactElement {
   const { point, icon = 'map-marker', initialCenter, onPick } = props;
   const [pickedPoint, setPickedPoint] = useState<Coordinate | null>(null);
   // The camera stays still under the user's own tap, and moves to a point from anywhere else.
-  const isPicked = point !== null && point.lat === pickedPoint?.lat && point.lng === pickedPoint.lng;
+  const isPicked =
+    point !== null && point.lat === pickedPoint?.lat && point.lng === pickedPoint.lng;
   const center = isPicked ? null : (point ?? initialCenter);
   const target = useStableValue(
     center

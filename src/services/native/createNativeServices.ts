@@ -10,6 +10,7 @@ import { fileService } from './files';
 import { createKeychainService } from './keychain';
 import { linkService } from './links';
 import { createLocationService } from './location';
+import { nativeMapService } from './map';
 import { registerNotificationEvents } from './notificationEvents';
 import { createPermissionService } from './permissions';
 import { photoPickerService } from './photoPicker';
@@ -43,6 +44,7 @@ export function createNativeServices(configuration: BuildConfiguration): Service
     lifecycle: lifecycleService,
     links: linkService,
     location: createLocationService(),
+    map: nativeMapService,
     permissions: createPermissionService(),
     photoPicker: photoPickerService,
     push: createPushService(AsyncStorage, subscribeToNotificationEvents),

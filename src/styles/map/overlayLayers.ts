@@ -79,7 +79,11 @@ export function getPinLayerId(source: string): string {
 }
 
 /** Discs that show a feature's `icon` in its `tone`, or its `count` when that exceeds 1. */
-export function createPinLayers(source: string, colors: Palette, radius = 16): LayerSpecification[] {
+export function createPinLayers(
+  source: string,
+  colors: Palette,
+  radius = 16,
+): LayerSpecification[] {
   const tone: ExpressionSpecification = ['coalesce', ['get', 'tone'], 'accent'];
   const matchTone = (tones: [string, string, string, string]): ExpressionSpecification => [
     'match',
@@ -101,7 +105,12 @@ export function createPinLayers(source: string, colors: Palette, radius = 16): L
     }),
     createCircleLayer(source, 'disc', {
       'circle-radius': radius,
-      'circle-color': matchTone([colors.mapSelection, colors.warning, colors.danger, colors.accent]),
+      'circle-color': matchTone([
+        colors.mapSelection,
+        colors.warning,
+        colors.danger,
+        colors.accent,
+      ]),
       'circle-stroke-width': 2.5,
       'circle-stroke-color': colors.mapCasing,
     }),

@@ -33,9 +33,13 @@ function getProperties(features: Feature[] = []): FeatureProperties[] {
 }
 
 // GeoJSONSource serialises its data on every render, so an unchanged overlay must not render.
-const OverlaySource = memo(function OverlaySource({ overlay }: { overlay: MapOverlay }) {
+const OverlaySource = memo(({ overlay }: { overlay: MapOverlay }) => {
   return (
-    <GeoJSONSource id={overlay.id} data={overlay.data} {...(overlay.isClustered && CLUSTER_OPTIONS)}>
+    <GeoJSONSource
+      id={overlay.id}
+      data={overlay.data}
+      {...(overlay.isClustered && CLUSTER_OPTIONS)}
+    >
       {overlay.layers.map(layer => (
         <Layer key={layer.id} {...layer} />
       ))}
@@ -77,7 +81,12 @@ export function NativeMapRenderer(props: MapRendererProps): ReactElement {
   }));
 
   function reportViewport({ bounds, center, zoom }: ViewState, isUserMove: boolean): void {
-    props.onViewportChange({ bounds, center: { lat: center[1], lng: center[0] }, zoom, isUserMove });
+    props.onViewportChange({
+      bounds,
+      center: { lat: center[1], lng: center[0] },
+      zoom,
+      isUserMove,
+    });
   }
 
   async function handleLoad(): Promise<void> {
