@@ -11,6 +11,7 @@ const deviceLibraries = {
     '@react-native-community/netinfo',
     '@react-native-documents/*',
     '@sentry/*',
+    'react-native-device-info',
     'react-native-image-picker',
     'react-native-keychain',
     'react-native-permissions',
