@@ -1,9 +1,12 @@
+const SAMPLE_SPACING_M = 20;
 const MEDIAN_WINDOW_SIZE = 15;
 const CLIMB_THRESHOLD_M = 10;
 
 /** GPS altitude wanders by metres, so only a sustained rise of the running median counts. */
 export interface ElevationState {
   recentAltitudesM: number[];
+  /** Samples are spaced by distance, so the window is as long for dense points as for sparse. */
+  nextSampleDistanceM: number;
   /** The highest altitude of the current climb, or the lowest since the last one. */
   extremeAltitudeM: number | null;
   isClimbing: boolean;
@@ -11,12 +14,30 @@ export interface ElevationState {
 }
 
 export function startElevationSegment(gainM: number | null): ElevationState {
-  return { recentAltitudesM: [], extremeAltitudeM: null, isClimbing: false, gainM };
+  return {
+    recentAltitudesM: [],
+    nextSampleDistanceM: 0,
+    extremeAltitudeM: null,
+    isClimbing: false,
+    gainM,
+  };
 }
 
-export function addAltitude(state: ElevationState, altitudeM: number): ElevationState {
+export function addAltitude(
+  state: ElevationState,
+  altitudeM: number | null,
+  distanceM: number,
+): ElevationState {
+  if (altitudeM === null || distanceM < state.nextSampleDistanceM) {
+    return state;
+  }
   const recentAltitudesM = [...state.recentAltitudesM, altitudeM].slice(-MEDIAN_WINDOW_SIZE);
-  const next = { ...state, recentAltitudesM, gainM: state.gainM ?? 0 };
+  const next = {
+    ...state,
+    recentAltitudesM,
+    nextSampleDistanceM: distanceM + SAMPLE_SPACING_M,
+    gainM: state.gainM ?? 0,
+  };
   // A median of fewer values would let one bad altitude start a climb.
   if (recentAltitudesM.length < MEDIAN_WINDOW_SIZE / 2) {
     return next;

@@ -38,15 +38,20 @@ interface OpenSegment {
   firstPoint: LocationFix;
   lastPoint: LocationFix;
   distanceM: number;
+  /** The worst accuracy since lastPoint, inclusive. */
+  worstAccuracyM: number;
   isConfirmed: boolean;
 }
 
 /** Noise adds distance to every step, so the noisier the signal, the longer a step must be. */
-function getMinStepM(lastPoint: LocationFix, fix: LocationFix, jitterM: number): number {
-  const accuracyM = Math.max(lastPoint.accuracyM, fix.accuracyM);
+function getMinStepM(
+  { lastPoint, worstAccuracyM }: OpenSegment,
+  fix: LocationFix,
+  jitterM: number,
+): number {
   const limitsM = [MIN_STEP_M, STEP_PER_JITTER * jitterM];
-  if (accuracyM > GOOD_ACCURACY_M) {
-    limitsM.push(STEP_PER_POOR_ACCURACY * accuracyM);
+  if (worstAccuracyM > GOOD_ACCURACY_M) {
+    limitsM.push(STEP_PER_POOR_ACCURACY * worstAccuracyM);
   }
   if (getElapsedSeconds(lastPoint, fix) > STOP_SECONDS) {
     limitsM.push(MIN_STEP_AFTER_STOP_M, STEP_PER_ACCURACY_AFTER_STOP * fix.accuracyM);
@@ -86,10 +91,12 @@ export function createPointFilter(onEvent: (event: TrackEvent) => void): PointFi
       return;
     }
     openSegment.isConfirmed ||= getElapsedSeconds(lastPoint, fix) >= SPEED_WINDOW_SECONDS;
+    openSegment.worstAccuracyM = Math.max(openSegment.worstAccuracyM, fix.accuracyM);
     const stepM = measureDistanceM(lastPoint, fix);
-    if (openSegment.isConfirmed && stepM >= getMinStepM(lastPoint, fix, jitterM)) {
+    if (openSegment.isConfirmed && stepM >= getMinStepM(openSegment, fix, jitterM)) {
       openSegment.lastPoint = fix;
       openSegment.distanceM += stepM;
+      openSegment.worstAccuracyM = fix.accuracyM;
       onEvent({ type: 'point', point: fix });
       return;
     }
@@ -115,7 +122,13 @@ export function createPointFilter(onEvent: (event: TrackEvent) => void): PointFi
     if (segment) {
       extendSegment(segment, fix, jitterM);
     } else {
-      segment = { firstPoint: fix, lastPoint: fix, distanceM: 0, isConfirmed: false };
+      segment = {
+        firstPoint: fix,
+        lastPoint: fix,
+        distanceM: 0,
+        worstAccuracyM: fix.accuracyM,
+        isConfirmed: false,
+      };
       onEvent({ type: 'point', point: fix });
     }
   }

@@ -71,8 +71,7 @@ export function addStatisticsPoint(state: StatisticsState, point: TrackPoint): S
       : Math.max(0, state.remainingStationarySeconds - countedSeconds),
     stationaryCentre: isMoving ? point : stationaryCentre,
     previousPoint: point,
-    elevation:
-      point.altitudeM === null ? state.elevation : addAltitude(state.elevation, point.altitudeM),
+    elevation: addAltitude(state.elevation, point.altitudeM, state.distanceM + stepM),
   };
 }
 
