@@ -1,0 +1,84 @@
+import { randomBytes } from 'node:crypto';
+import pg from 'pg';
+import { migrateDatabase } from '../src/database/migrate.js';
+import { loadDevelopmentConfig } from './environment.js';
+
+function getDatabaseName(databaseUrl: string): string {
+  return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+function quoteDatabaseName(databaseUrl: string): string {
+  return pg.escapeIdentifier(getDatabaseName(databaseUrl));
+}
+
+function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+/** Runs `text` in the maintenance database of the server that `databaseUrl` names. */
+async function queryServer(databaseUrl: string, text: string, values?: unknown[]) {
+  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
+  try {
+    await client.connect();
+  } catch (error) {
+    const { code, message } = error as NodeJS.ErrnoException;
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
+        'Start it and create the role as the README says, or set DATABASE_URL in server/.env.',
+    );
+  }
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+async function assertPostgisAvailable(databaseUrl: string): Promise<void> {
+  const text = `SELECT FROM pg_available_extensions WHERE name = 'postgis'`;
+  if ((await queryServer(databaseUrl, text)).rowCount === 0) {
+    throw new Error(
+      `PostGIS is not installed on the PostgreSQL server at ${new URL(databaseUrl).host}. ` +
+        'Install the package for your PostgreSQL version, such as postgresql-15-postgis-3.',
+    );
+  }
+}
+
+/** Creates the database if it is absent, and migrates it. */
+export async function prepareDatabase(databaseUrl: string): Promise<void> {
+  await assertPostgisAvailable(databaseUrl);
+  const { rowCount } = await queryServer(
+    databaseUrl,
+    'SELECT FROM pg_database WHERE datname = $1',
+    [getDatabaseName(databaseUrl)],
+  );
+  if (rowCount === 0) {
+    await queryServer(databaseUrl, `CREATE DATABASE ${quoteDatabaseName(databaseUrl)}`);
+  }
+  await migrateDatabase(databaseUrl);
+}
+
+export async function dropDatabase(databaseUrl: string): Promise<void> {
+  const name = quoteDatabaseName(databaseUrl);
+  await queryServer(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
+}
+
+/** Returns the URL of a new migrated database with a unique name. The caller drops it. */
+export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
+  const name = `pramble_temporary_${randomBytes(8).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(loadDevelopmentConfig().databaseUrl, name);
+  if (templateUrl) {
+    const templateName = quoteDatabaseName(templateUrl);
+    await queryServer(databaseUrl, `CREATE DATABASE ${name} TEMPLATE ${templateName}`);
+    return databaseUrl;
+  }
+  try {
+    await prepareDatabase(databaseUrl);
+  } catch (error) {
+    await dropDatabase(databaseUrl);
+    throw error;
+  }
+  return databaseUrl;
+}

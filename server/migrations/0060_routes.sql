@@ -1,0 +1,91 @@
+CREATE TABLE routes (
+  id uuid PRIMARY KEY,
+  -- Null is "Former member".
+  owner_id uuid REFERENCES users ON DELETE SET NULL,
+  source_walk_id uuid UNIQUE REFERENCES walks ON DELETE SET NULL,
+  name text NOT NULL,
+  area_name text NOT NULL,
+  -- The masked track and its first point. A route never stores what others may not see.
+  polyline text NOT NULL,
+  segment_starts integer[] NOT NULL,
+  start_lat double precision NOT NULL,
+  start_lng double precision NOT NULL,
+  start_point geography(Point) NOT NULL
+    GENERATED ALWAYS AS (ST_Point(start_lng, start_lat, 4326)::geography) STORED,
+  is_start_public boolean NOT NULL DEFAULT false,
+  is_end_public boolean NOT NULL DEFAULT false,
+  is_partly_hidden boolean NOT NULL DEFAULT false,
+  distance_m integer NOT NULL,
+  elevation_gain_m integer,
+  difficulty difficulty NOT NULL,
+  surface surface NOT NULL,
+  buggy_friendly boolean NOT NULL,
+  step_free boolean NOT NULL,
+  photo_ids uuid[] NOT NULL DEFAULT '{}',
+  rating_avg double precision NOT NULL DEFAULT 0,
+  review_count integer NOT NULL DEFAULT 0,
+  tag_counts jsonb NOT NULL DEFAULT '{}',
+  has_buggy_badge boolean NOT NULL GENERATED ALWAYS AS (
+    buggy_friendly OR coalesce((tag_counts ->> 'buggy-friendly')::integer, 0) >= 3
+  ) STORED,
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL DEFAULT now()
+);
+CREATE INDEX routes_start_point_index ON routes USING gist (start_point) WHERE NOT hidden;
+CREATE INDEX routes_owner_index ON routes (owner_id);
+
+ALTER TABLE walks ADD FOREIGN KEY (route_id) REFERENCES routes ON DELETE SET NULL;
+
+CREATE TRIGGER sync_media_attachments AFTER INSERT OR UPDATE OF photo_ids OR DELETE ON routes
+FOR EACH ROW EXECUTE FUNCTION sync_media_attachments();
+
+CREATE TABLE reviews (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  route_id uuid NOT NULL REFERENCES routes ON DELETE CASCADE,
+  -- Null is "Former member".
+  author_id uuid REFERENCES users ON DELETE SET NULL,
+  rating integer NOT NULL CHECK (rating BETWEEN 1 AND 5),
+  text text NOT NULL DEFAULT '',
+  tags text[] NOT NULL DEFAULT '{}',
+  photo_ids uuid[] NOT NULL DEFAULT '{}',
+  hidden boolean NOT NULL DEFAULT false,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  updated_at timestamptz(3) NOT NULL DEFAULT now(),
+  UNIQUE (author_id, route_id)
+);
+CREATE INDEX reviews_route_index ON reviews (route_id, created_at DESC, id DESC);
+
+CREATE TRIGGER sync_media_attachments AFTER INSERT OR UPDATE OF photo_ids OR DELETE ON reviews
+FOR EACH ROW EXECUTE FUNCTION sync_media_attachments();
+
+-- A deleted account's reviews remain and count; a hidden account's do not.
+CREATE FUNCTION refresh_route_ratings(route_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM routes WHERE id = ANY (route_ids) ORDER BY id FOR NO KEY UPDATE;
+  UPDATE routes SET (rating_avg, review_count, tag_counts) = (
+    WITH counted AS (
+      SELECT reviews.id, rating, tags FROM reviews
+      WHERE route_id = routes.id AND NOT reviews.hidden
+        AND NOT EXISTS (
+          SELECT FROM users WHERE users.id = author_id AND NOT is_active AND users.hidden)
+    ), tag_totals AS (
+      SELECT tag, count(DISTINCT id) AS total FROM counted, unnest(tags) AS tag GROUP BY tag
+    )
+    SELECT
+      coalesce(avg(rating), 0),
+      count(*),
+      (SELECT coalesce(jsonb_object_agg(tag, total), '{}') FROM tag_totals)
+    FROM counted
+  )
+  WHERE id = ANY (route_ids);
+END $$;
+
+CALL create_aggregate_triggers('reviews', 'route_id', 'author_id', 'refresh_route_ratings');
+
+CREATE TABLE favourites (
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  route_id uuid NOT NULL REFERENCES routes ON DELETE CASCADE,
+  created_at timestamptz(3) NOT NULL DEFAULT now(),
+  PRIMARY KEY (user_id, route_id)
+);
+CREATE INDEX favourites_route_index ON favourites (route_id);

@@ -1,0 +1,17 @@
+import type { Pool } from 'pg';
+import type { Logger } from 'pino';
+import type { Config } from './config.js';
+import type { Database } from './database/connection.js';
+import type { JobQueue } from './jobs/jobQueue.js';
+import type { Mailer } from './mail/mailer.js';
+
+/** Passed to every operation handler and job. */
+export interface Dependencies {
+  config: Config;
+  logger: Logger;
+  database: Database;
+  /** For prepared statements and libraries; other queries use `database`. */
+  pool: Pool;
+  jobQueue: JobQueue;
+  mailer: Mailer;
+}

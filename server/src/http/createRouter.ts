@@ -1,0 +1,41 @@
+import express, { type RequestHandler, type Router } from 'express';
+import type { Dependencies } from '../dependencies.js';
+import { limits } from '../limits.js';
+import { createAuthentication } from '../middleware/authentication.js';
+import type { Operation } from './defineOperation.js';
+
+/** Observes each JSON response before it is sent. Tests check it against the schema. */
+export type ResponseListener = (operation: Operation, body: unknown) => void;
+
+function countParameters({ path }: Operation): number {
+  return path.split(':').length - 1;
+}
+
+export function createRouter(
+  operations: Operation[],
+  dependencies: Dependencies,
+  onResponse?: ResponseListener,
+): Router {
+  const router = express.Router();
+  const authenticate = createAuthentication(dependencies);
+  const parseJson = express.json({ limit: limits.requestBody.maxBytes });
+
+  // A literal path such as /routes/pins must be registered before /routes/:id.
+  for (const operation of operations.toSorted((a, b) => countParameters(a) - countParameters(b))) {
+    const middleware: RequestHandler[] = operation.isPublic ? [] : [authenticate];
+    if (operation.body) {
+      middleware.push(operation.multipartParser ?? parseJson);
+    }
+    router[operation.method](operation.path, ...middleware, async (request, response) => {
+      const body = await operation.execute(dependencies, request, response);
+      if (operation.response) {
+        onResponse?.(operation, body);
+        response.set('Cache-Control', 'no-store');
+        response.status(operation.status ?? 200).json(body);
+      } else if (!operation.responseContentType) {
+        response.status(204).end();
+      }
+    });
+  }
+  return router;
+}

@@ -1,0 +1,8 @@
+import { deleteExpiredCredentialsJob, sendVerificationCodeJob } from '../resources/auth/jobs.js';
+import type { Job } from './defineJob.js';
+
+export const jobs: Job[] = [
+  // Accounts
+  sendVerificationCodeJob,
+  deleteExpiredCredentialsJob,
+];
