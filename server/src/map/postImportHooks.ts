@@ -1,0 +1,6 @@
+import type { Database } from '../database/connection.js';
+
+export type PostImportHook = (transaction: Database, regionId: number) => Promise<void>;
+
+/** Derive data from a region's map_features. They run in order, in the import's transaction. */
+export const postImportHooks: PostImportHook[] = [];
