@@ -1,0 +1,23 @@
+/* eslint-disable @react-native/no-deep-imports -- These are the globals that a phone provides. */
+import { URL, URLSearchParams } from 'react-native/Libraries/Blob/URL';
+
+Object.assign(global, { URL, URLSearchParams });
+
+// The entry point of hermesGlobals.check.ts. Each probe loads one library and returns a result.
+global.probes = {
+  '@mapbox/polyline': () => require('@mapbox/polyline').encode([[38.5, -120.2]]),
+  axios: () => require('axios').getUri({ url: '/routes', params: { q: 'café park' } }),
+  'date-fns': () => require('date-fns').format(new Date(2030, 5, 1), 'EEE d MMM'),
+  joi: () => {
+    const schema = require('joi').string().trim().email({ tlds: false });
+    return [schema.validate(' zoë@example.com ').value, schema.validate('zoe@').error.message];
+  },
+  'jwt-decode': () => require('jwt-decode').jwtDecode('e30.eyJleHAiOjQyfQ.c2ln').exp,
+  'socket.io-client': () =>
+    require('socket.io-client').io('https://api.example.com', { autoConnect: false }).connected,
+  uuid: () => require('uuid').version(require('uuid').v4()),
+  zustand: () =>
+    require('zustand')
+      .createStore(() => ({ count: 1 }))
+      .getState().count,
+};
