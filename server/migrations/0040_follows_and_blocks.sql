@@ -28,3 +28,7 @@ CREATE TABLE blocks (
   CHECK (blocker_id <> blocked_id)
 );
 CREATE INDEX blocks_blocked_index ON blocks (blocked_id, blocker_id);
+
+-- Serves searches that are too short for the trigram index.
+CREATE INDEX users_display_name_prefix_index
+  ON users (normalize_search_text(display_name) text_pattern_ops);

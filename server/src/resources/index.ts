@@ -1,13 +1,21 @@
 import type { Operation } from '../http/defineOperation.js';
 import { authOperations } from './auth/router.js';
+import { blockOperations } from './blocks/router.js';
+import { followOperations } from './follows/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
+import { reportOperations } from './reports/router.js';
 import { tileOperations } from './tiles/router.js';
+import { userOperations } from './users/router.js';
 
 /** Every operation of the API, by resource in alphabetical order. */
 export const operations: Operation[] = [
   ...authOperations,
+  ...blockOperations,
+  ...followOperations,
   ...healthOperations,
   ...meOperations,
+  ...reportOperations,
   ...tileOperations,
+  ...userOperations,
 ];

@@ -18,6 +18,7 @@ export const rateLimits = {
   // Bounds guessing, since each new code brings new attempts.
   dailyCodeRequestsByEmail: { points: 15, duration: DAY_SECONDS },
   dailyUploadsByUser: { points: 500, duration: DAY_SECONDS },
+  dailyReportsByUser: { points: 100, duration: DAY_SECONDS },
 };
 
 type RateLimitName = keyof typeof rateLimits;
