@@ -23,7 +23,8 @@ async function generateDatabaseTypes(): Promise<string> {
       dialect,
       camelCase: true,
       outFile: null,
-      excludePattern: 'public.(migrations|spatial_ref_sys|geography_columns|geometry_columns)',
+      excludePattern:
+        'public.(migrations|socket_io_attachments|spatial_ref_sys|geography_columns|geometry_columns)',
     });
   } finally {
     await db.destroy();

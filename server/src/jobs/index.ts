@@ -1,8 +1,11 @@
 import { deleteExpiredCredentialsJob, sendVerificationCodeJob } from '../resources/auth/jobs.js';
+import { deleteOrphanedMediaJob } from '../resources/media/jobs.js';
 import type { Job } from './defineJob.js';
 
 export const jobs: Job[] = [
   // Accounts
   sendVerificationCodeJob,
   deleteExpiredCredentialsJob,
+  // Media
+  deleteOrphanedMediaJob,
 ];

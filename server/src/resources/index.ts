@@ -4,6 +4,7 @@ import { blockOperations } from './blocks/router.js';
 import { followOperations } from './follows/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
+import { mediaOperations } from './media/router.js';
 import { reportOperations } from './reports/router.js';
 import { tileOperations } from './tiles/router.js';
 import { userOperations } from './users/router.js';
@@ -15,6 +16,7 @@ export const operations: Operation[] = [
   ...followOperations,
   ...healthOperations,
   ...meOperations,
+  ...mediaOperations,
   ...reportOperations,
   ...tileOperations,
   ...userOperations,

@@ -1,5 +1,8 @@
 import jwt from 'jsonwebtoken';
+import { sql } from 'kysely';
+import type { Pool } from 'pg';
 import type { Config } from '../../config.js';
+import type { Database } from '../../database/connection.js';
 import type { Dependencies } from '../../dependencies.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
@@ -28,7 +31,7 @@ function verifyAccessToken(config: Config, accessToken: string): Session | null 
 }
 
 /** Runs on every request, so it is a prepared statement, which PostgreSQL plans once. */
-export async function isSessionActive({ pool }: Dependencies, sessionId: string): Promise<boolean> {
+async function isSessionActive(pool: Pool, sessionId: string): Promise<boolean> {
   const { rowCount } = await pool.query({
     name: 'is-session-active',
     text: `SELECT FROM sessions JOIN users ON users.id = sessions.user_id
@@ -38,11 +41,26 @@ export async function isSessionActive({ pool }: Dependencies, sessionId: string)
   return rowCount === 1;
 }
 
+/** As isSessionActive, for many sessions in one query. */
+export async function filterActiveSessionIds(
+  database: Database,
+  sessionIds: string[],
+): Promise<Set<string>> {
+  const sessions = await database
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select('sessions.id')
+    .where(sql<boolean>`sessions.id = ANY (${sessionIds})`)
+    .where('users.isActive', '=', true)
+    .execute();
+  return new Set(sessions.map(({ id }) => id));
+}
+
 /** Returns null for an invalid or expired token, a revoked session, or a hidden or deleted user. */
 export async function authenticateAccessToken(
-  dependencies: Dependencies,
+  { config, pool }: Pick<Dependencies, 'config' | 'pool'>,
   accessToken: string,
 ): Promise<Session | null> {
-  const session = verifyAccessToken(dependencies.config, accessToken);
-  return session && (await isSessionActive(dependencies, session.sessionId)) ? session : null;
+  const session = verifyAccessToken(config, accessToken);
+  return session && (await isSessionActive(pool, session.sessionId)) ? session : null;
 }

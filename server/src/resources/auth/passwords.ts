@@ -1,9 +1,14 @@
 import { hash, verify } from '@node-rs/argon2';
+import pLimit from 'p-limit';
 
-// Keyboards differ in how they compose accented characters, hence the normalisation.
+// Hashing shares libuv's four threads with response compression, which must not wait behind it.
+const runExclusively = pLimit(1);
+
+// Keyboards differ in how they compose accented characters.
+const normalizePassword = (password: string) => password.normalize('NFKC');
 
 export function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'));
+  return runExclusively(() => hash(normalizePassword(password)));
 }
 
 /** Takes as long without `passwordHash`, so timing does not reveal whether an account exists. */
@@ -15,5 +20,5 @@ export async function verifyPassword(
     await hashPassword(password);
     return false;
   }
-  return verify(passwordHash, password.normalize('NFKC'));
+  return runExclusively(() => verify(passwordHash, normalizePassword(password)));
 }
