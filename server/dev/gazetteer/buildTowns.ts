@@ -26,7 +26,8 @@ function shortenCountyName(name: string): string {
 }
 
 const [citiesPath, countiesPath] = process.argv.slice(2);
-if (!citiesPath || !countiesPath) throw new Error('Expected paths to cities500.txt and admin2.json');
+if (!citiesPath || !countiesPath)
+  throw new Error('Expected paths to cities500.txt and admin2.json');
 
 const counties = JSON.parse(readFileSync(countiesPath, 'utf8')) as { code: string; name: string }[];
 const countyNames = new Map(counties.map(({ code, name }) => [code, shortenCountyName(name)]));
@@ -34,8 +35,23 @@ const countyNames = new Map(counties.map(({ code, name }) => [code, shortenCount
 const rows = readFileSync(citiesPath, 'utf8')
   .split('\n')
   .flatMap(line => {
-    const [, name = '', , aliasList = '', lat, lng, , , country = '', , admin1, admin2, , , population] =
-      line.split('\t');
+    const [
+      ,
+      name = '',
+      ,
+      aliasList = '',
+      lat,
+      lng,
+      ,
+      ,
+      country = '',
+      ,
+      admin1,
+      admin2,
+      ,
+      ,
+      population,
+    ] = line.split('\t');
     const nation = NATIONS[`${country}.${admin1}`] ?? NATIONS[country];
     if (!nation) return [];
     const aliases = aliasList.split(',').filter(alias => ALIAS_PATTERN.test(alias));

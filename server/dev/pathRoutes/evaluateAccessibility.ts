@@ -2,8 +2,12 @@
 import { parseArgs } from 'node:util';
 import { randomLcg } from 'd3-random';
 import { analyzeRouteAccessibility } from '../../src/accessibility/analyzeRouteAccessibility.js';
-import { classifyObstacle } from '../../src/accessibility/mapTags.js';
-import type { DirectedEdge, MapFeature, PathEdge, PathNode } from '../../src/accessibility/pathGraph.js';
+import type {
+  DirectedEdge,
+  MapFeature,
+  PathEdge,
+  PathNode,
+} from '../../src/accessibility/pathGraph.js';
 import type { Coordinate } from '../../src/geometry/track.js';
 import { measurePlaneM, sampleLine } from '../../src/accessibility/plane.js';
 import {
@@ -40,9 +44,7 @@ function passesNearObstacle({ graph }: PathNetwork, path: DirectedEdge[]): boole
   return sampleLine(listPathNodes(path), 2).some(sample =>
     graph
       .findEdgesNear(sample, NEAR_MISS_DISTANCE_M)
-      .flatMap(({ way, start, end }) =>
-        [start, end].filter(node => classifyObstacle(way.tags) ?? classifyObstacle(node.tags)),
-      )
+      .flatMap(({ way, start, end }) => [start, end].filter(node => way.obstacle ?? node.obstacle))
       .some(node => measurePlaneM(sample, node) <= NEAR_MISS_DISTANCE_M),
   );
 }
@@ -57,7 +59,7 @@ function belongsToGroup(network: PathNetwork, path: DirectedEdge[], group: Group
   // A path that only starts, ends or turns round at a stile does not cross it.
   return path.some(({ edge, from }, index) => {
     const isPassingThrough = index > 0 && path[index - 1]?.edge !== edge;
-    return edge.way.tags.highway === 'steps' || (isPassingThrough && from.tags.barrier === 'stile');
+    return edge.way.obstacle === 'steps' || (isPassingThrough && from.obstacle === 'stile');
   });
 }
 
@@ -66,7 +68,11 @@ function generateGroupPath(network: PathNetwork, starts: PathNode[], group: Grou
     const start = pickRandomItem(starts, random);
     if (!start) throw new Error(`The region has no start node for group "${group}"`);
     const minLengthM = MIN_ROUTE_LENGTH_M + random() * 2200;
-    const path = generatePath(start, { minLengthM, random, isAvoidingObstacles: group !== 'crossing' });
+    const path = generatePath(start, {
+      minLengthM,
+      random,
+      isAvoidingObstacles: group !== 'crossing',
+    });
     if (belongsToGroup(network, path, group)) return path;
   }
 }
@@ -99,7 +105,7 @@ function filterNear(features: MapFeature[], points: Coordinate[]): MapFeature[] 
 }
 
 for (const filePath of filePaths) {
-  const network = readPathNetwork(filePath);
+  const network = await readPathNetwork(filePath);
   const { nodes } = network.graph;
   const nodesNearObstacles = nodes.filter(node =>
     network.graph.findEdgesNear(node, 300).some(hasObstacle),
@@ -107,7 +113,9 @@ for (const filePath of filePaths) {
   for (const group of GROUPS) {
     const routeCount = Number(options.count);
     const starts = group === 'clear' ? nodes : nodesNearObstacles;
-    const paths = Array.from({ length: routeCount }, () => generateGroupPath(network, starts, group));
+    const paths = Array.from({ length: routeCount }, () =>
+      generateGroupPath(network, starts, group),
+    );
     const flaggedCount = paths.filter(path => isFlagged(network, path, group)).length;
     console.log(JSON.stringify({ filePath, group, routeCount, flaggedCount }));
   }

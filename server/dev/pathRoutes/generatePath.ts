@@ -1,4 +1,4 @@
-import { classifyObstacle, type ObstacleKind } from '../../src/accessibility/mapTags.js';
+import type { ObstacleKind } from '../../src/accessibility/mapTags.js';
 import {
   findShortestPaths,
   getOppositeNode,
@@ -37,7 +37,7 @@ export function measurePathM(path: DirectedEdge[]): number {
 
 /** The obstacle kinds tagged on an edge's way and on its two nodes. */
 export function listEdgeObstacles({ way, start, end }: PathEdge): ObstacleKind[] {
-  return [way, start, end].flatMap(({ tags }) => classifyObstacle(tags) ?? []);
+  return [way, start, end].flatMap(({ obstacle }) => obstacle ?? []);
 }
 
 /** Chains shortest paths to random waypoints, preferring edges that it has not used yet. */

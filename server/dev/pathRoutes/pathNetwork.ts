@@ -1,13 +1,12 @@
-import { readFileSync } from 'node:fs';
-import { gunzipSync } from 'node:zlib';
-import type { Feature, Geometry } from 'geojson';
-import { isWalkable, type MapTags } from '../../src/accessibility/mapTags.js';
 import {
+  ANALYZED_LAYERS,
   buildPathGraph,
   type MapFeature,
   type PathGraph,
 } from '../../src/accessibility/pathGraph.js';
 import { createProjection, type Projection } from '../../src/accessibility/plane.js';
+import { classifyFeature } from '../../src/map/classifyFeature.js';
+import { readOsmFeatures } from '../../src/map/readOsmFeatures.js';
 
 export interface PathNetwork {
   features: MapFeature[];
@@ -15,19 +14,18 @@ export interface PathNetwork {
   projection: Projection;
 }
 
-/** Reads the ways and points of an `osmium export -f geojsonseq` file, which may be gzipped. */
-export function readPathNetwork(filePath: string): PathNetwork {
-  const bytes = readFileSync(filePath);
-  const features = (filePath.endsWith('.gz') ? gunzipSync(bytes) : bytes)
-    .toString()
-    .split('\n')
-    .filter(line => line !== '')
-    .map(line => JSON.parse(line.slice(line.indexOf('{'))) as Feature<Geometry, MapTags>)
-    .flatMap<MapFeature>(({ geometry, properties: tags }) =>
-      geometry.type === 'Point' || (geometry.type === 'LineString' && isWalkable(tags))
-        ? { geometry, tags }
-        : [],
-    );
+/** Reads the ways and points of a file that `npm run map:import` accepts. Areas are left out. */
+export async function readPathNetwork(filePath: string): Promise<PathNetwork> {
+  const features: MapFeature[] = [];
+  for await (const feature of readOsmFeatures(filePath)) {
+    const { geometry, properties: tags } = feature;
+    if (geometry.type === 'MultiPolygon') continue;
+    for (const { layer, kind } of classifyFeature(feature)) {
+      if (ANALYZED_LAYERS.includes(layer)) {
+        features.push({ layer, kind, name: tags.name ?? null, tags, geometry });
+      }
+    }
+  }
   const [lng = 0, lat = 0] = features[0]?.geometry.coordinates.flat() ?? [];
   const projection = createProjection({ lat, lng });
   return { features, projection, graph: buildPathGraph(features, projection) };

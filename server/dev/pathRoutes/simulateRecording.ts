@@ -32,7 +32,11 @@ export function simulateRecording(
     error = { x: advanceError(error.x), y: advanceError(error.y) };
     const point = { x: fix.x + error.x, y: fix.y + error.y };
     const previous = points.at(-1);
-    if (!previous || fix === fixes.at(-1) || measurePlaneM(previous, point) >= MIN_POINT_SPACING_M) {
+    if (
+      !previous ||
+      fix === fixes.at(-1) ||
+      measurePlaneM(previous, point) >= MIN_POINT_SPACING_M
+    ) {
       points.push(point);
     }
   }

@@ -1,35 +1,29 @@
 import type { Coordinate, Track } from '../geometry/track.js';
-import { findFacilities, type PlaneFacility } from './findFacilities.js';
-import { findObstacles, type PlaneObstacle } from './findObstacles.js';
-import { classifySurface, SURFACE_KINDS, type SurfaceKind } from './mapTags.js';
+import { findFacilities } from './findFacilities.js';
+import { findObstacles } from './findObstacles.js';
+import { classifySurface, SURFACE_KINDS } from './mapTags.js';
 import { matchSamples, SAMPLE_INTERVAL_M, type MatchedInterval } from './matchSamples.js';
 import { buildPathGraph, type MapFeature } from './pathGraph.js';
 import { createProjection, sampleLine, type LineSample, type PlanePoint } from './plane.js';
+import type { AccessibilityReport } from './schemas.js';
 
 export interface MapExtract {
-  /** Ways and points near the track. A facility that is mapped as an area is given as a point. */
   features: MapFeature[];
   isInsideRegion(coordinate: Coordinate): boolean;
 }
 
-export interface AccessibilityAnalysis {
-  obstacles: (Omit<PlaneObstacle, 'point'> & Coordinate)[];
-  facilities: (Omit<PlaneFacility, 'point' | 'offsetM'> & Coordinate)[];
-  /** The checked length by surface, longest first. */
-  surfaces: { kind: SurfaceKind; lengthM: number }[];
-  checkedM: number;
-  offPathM: number;
-  outsideMapM: number;
-}
+type AccessibilityAnalysis = Omit<AccessibilityReport, 'mapDate'>;
 
 function measureIntervalsM(intervals: MatchedInterval[]): number {
-  return Math.round(intervals.reduce((sum, { from, to }) => sum + to.distanceM - from.distanceM, 0));
+  return Math.round(
+    intervals.reduce((sum, { from, to }) => sum + to.distanceM - from.distanceM, 0),
+  );
 }
 
 function measureSurfaces(intervals: MatchedInterval[]): AccessibilityAnalysis['surfaces'] {
   const surfaceKinds = intervals.map(({ spans }) => {
     const way = spans?.at(-1)?.edge.way;
-    return way && classifySurface(way.tags);
+    return way && classifySurface(way);
   });
   return SURFACE_KINDS.map(kind => ({
     kind,
@@ -74,7 +68,10 @@ export function analyzeRouteAccessibility(
   return {
     obstacles: segmentIntervals
       .flatMap(findObstacles)
-      .map(({ point, ...obstacle }) => ({ ...obstacle, ...locatePoint(point, obstacle.distanceM) })),
+      .map(({ point, ...obstacle }) => ({
+        ...obstacle,
+        ...locatePoint(point, obstacle.distanceM),
+      })),
     facilities: findFacilities(map.features, segmentSamples.flat(), projection).map(
       ({ kind, name, point, distanceM }) => ({ kind, name, ...locatePoint(point, distanceM) }),
     ),

@@ -7,7 +7,7 @@ const BENCH_RADIUS_M = 20;
 /** A high street has dozens of cafés; only the nearest of a kind in this distance is kept. */
 const MIN_SPACING_M = 150;
 
-export interface PlaneFacility {
+interface PlaneFacility {
   kind: FacilityKind;
   point: PlanePoint;
   distanceM: number;
@@ -38,13 +38,14 @@ export function findFacilities(
   samples: LineSample[],
   projection: Projection,
 ): PlaneFacility[] {
-  const candidates = features.flatMap(({ geometry, tags }) => {
-    if (geometry.type !== 'Point') return [];
+  const candidates = features.flatMap(feature => {
+    const { layer, geometry, name } = feature;
+    if (layer !== 'facility' || geometry.type !== 'Point') return [];
     const [lng = 0, lat = 0] = geometry.coordinates;
     const point = projection.toPlane({ lat, lng });
-    return classifyFacilities(tags).flatMap(kind =>
+    return classifyFacilities(feature).flatMap(kind =>
       findApproaches(samples, point, kind === 'bench' ? BENCH_RADIUS_M : FACILITY_RADIUS_M).map(
-        approach => ({ kind, point, name: tags.name ?? null, ...approach }),
+        approach => ({ kind, point, name, ...approach }),
       ),
     );
   });

@@ -1,11 +1,5 @@
 import type { EdgeSpan } from './edgeRouter.js';
-import {
-  classifyObstacle,
-  hasPushchairRamp,
-  parseStepCount,
-  type MapTags,
-  type ObstacleKind,
-} from './mapTags.js';
+import { hasPushchairRamp, parseStepCount, type MapTags, type ObstacleKind } from './mapTags.js';
 import type { MatchedInterval } from './matchSamples.js';
 import type { PathWay } from './pathGraph.js';
 import { interpolatePoint, measurePlaneM, type PlanePoint } from './plane.js';
@@ -16,7 +10,7 @@ const SUFFICIENT_WAY_LENGTH_M = 10;
 /** Flights separated only by a landing are one obstacle, and so is a stile matched twice. */
 const MERGE_DISTANCE_M = 25;
 
-export interface PlaneObstacle {
+interface PlaneObstacle {
   kind: ObstacleKind;
   point: PlanePoint;
   distanceM: number;
@@ -42,11 +36,11 @@ function findNodeCrossings(spans: LocatedSpan[]): Crossing[] {
   return spans.flatMap(({ edge, fromOffsetM, distanceM }, index) => {
     const previousEdge = spans[index - 1]?.edge;
     const node = fromOffsetM < edge.lengthM / 2 ? edge.start : edge.end;
-    const kind = classifyObstacle(node.tags);
+    const kind = node.obstacle;
     if (!kind || !previousEdge || previousEdge === edge || !node.edges.includes(previousEdge)) {
       return [];
     }
-    return { kind, tags: node.tags, point: node, distanceM };
+    return { kind, tags: {}, point: node, distanceM };
   });
 }
 
@@ -63,7 +57,7 @@ function findWayCrossings(spans: LocatedSpan[]): Crossing[] {
     visit.extentM = Math.max(visit.extentM, reachM);
   }
   return visits.flatMap(({ way, first, extentM }) => {
-    const kind = classifyObstacle(way.tags);
+    const kind = way.obstacle;
     if (!kind || extentM < Math.min(way.lengthM * MIN_WAY_FRACTION, SUFFICIENT_WAY_LENGTH_M)) {
       return [];
     }
@@ -84,7 +78,9 @@ function toObstacle(first: Crossing, group: Crossing[]): PlaneObstacle {
 /** Returns one obstacle for each time that the matched path crosses it, in walking order. */
 export function findObstacles(intervals: MatchedInterval[]): PlaneObstacle[] {
   const spans = intervals
-    .flatMap(({ from, spans }) => (spans ?? []).map(span => ({ ...span, distanceM: from.distanceM })))
+    .flatMap(({ from, spans }) =>
+      (spans ?? []).map(span => ({ ...span, distanceM: from.distanceM })),
+    )
     .filter(span => span.fromOffsetM !== span.toOffsetM);
   const crossings = [...findNodeCrossings(spans), ...findWayCrossings(spans)].sort(
     (first, second) => first.distanceM - second.distanceM,

@@ -1,6 +1,12 @@
 /** Interprets OpenStreetMap tags from the point of view of someone with a pushchair. */
 export type MapTags = Partial<Record<string, string>>;
 
+/** As in map_features: `kind` is a way's `highway` value, or a barrier's or a facility's type. */
+export interface MapAttributes {
+  kind: string;
+  tags: MapTags;
+}
+
 export const OBSTACLE_KINDS = ['steps', 'stile', 'kissingGate', 'ford'] as const;
 export const SURFACE_KINDS = ['paved', 'gravel', 'grass', 'earth', 'unknown'] as const;
 export const FACILITY_KINDS = [
@@ -29,38 +35,38 @@ const SURFACE_PATTERNS: [SurfaceKind, RegExp][] = [
   ['earth', /^(dirt|earth|ground|mud|sand|clay|woodchips|unpaved)/],
 ];
 
-export function isWalkable({ highway = '' }: MapTags): boolean {
-  return STREET_HIGHWAY_PATTERN.test(highway) || PATH_HIGHWAY_PATTERN.test(highway);
+export function isWalkable({ kind }: MapAttributes): boolean {
+  return STREET_HIGHWAY_PATTERN.test(kind) || PATH_HIGHWAY_PATTERN.test(kind);
 }
 
-export function classifyObstacle(tags: MapTags): ObstacleKind | null {
-  if (tags.highway === 'steps') return 'steps';
-  if (tags.barrier === 'stile') return 'stile';
-  if (tags.barrier === 'kissing_gate') return 'kissingGate';
+export function classifyObstacle({ kind, tags }: MapAttributes): ObstacleKind | null {
+  if (kind === 'steps') return 'steps';
+  if (kind === 'stile') return 'stile';
+  if (kind === 'kissing_gate') return 'kissingGate';
   if (tags.ford !== undefined && tags.ford !== 'no') return 'ford';
   return null;
 }
 
 /** Mappers omit `surface` on streets and pavements, where paved is the documented default. */
-export function classifySurface({ surface, highway = '', footway }: MapTags): SurfaceKind {
+export function classifySurface({ kind, tags: { surface, footway } }: MapAttributes): SurfaceKind {
   if (surface === undefined) {
-    return STREET_HIGHWAY_PATTERN.test(highway) || footway === 'sidewalk' ? 'paved' : 'unknown';
+    return STREET_HIGHWAY_PATTERN.test(kind) || footway === 'sidewalk' ? 'paved' : 'unknown';
   }
   return SURFACE_PATTERNS.find(([, pattern]) => pattern.test(surface))?.[0] ?? 'unknown';
 }
 
 /** One feature can be several facilities, such as a café with a changing table. */
-export function classifyFacilities(tags: MapTags): FacilityKind[] {
+export function classifyFacilities({ kind, tags }: MapAttributes): FacilityKind[] {
   if (tags.access === 'private' || tags.access === 'no') return [];
   const isKind: Record<FacilityKind, boolean> = {
-    playground: tags.leisure === 'playground',
-    toilets: tags.amenity === 'toilets',
-    babyChanging: tags.changing_table === 'yes',
-    cafe: tags.amenity === 'cafe',
-    bench: tags.amenity === 'bench' || tags.leisure === 'picnic_table',
-    parking: tags.amenity === 'parking' && tags.access !== 'customers',
+    playground: kind === 'playground',
+    toilets: kind === 'toilets',
+    babyChanging: (tags.changing_table ?? tags.diaper) === 'yes',
+    cafe: kind === 'cafe',
+    bench: kind === 'bench' || kind === 'picnic',
+    parking: kind === 'parking' && tags.access !== 'customers',
   };
-  return FACILITY_KINDS.filter(kind => isKind[kind]);
+  return FACILITY_KINDS.filter(facilityKind => isKind[facilityKind]);
 }
 
 export function parseStepCount({ step_count: stepCount = '' }: MapTags): number | null {

@@ -3,7 +3,7 @@ import type { PathEdge, PathGraph } from './pathGraph.js';
 import { interpolatePoint, measurePlaneM, type LineSample, type PlanePoint } from './plane.js';
 
 export const SAMPLE_INTERVAL_M = 8;
-export const CANDIDATE_RADIUS_M = 25;
+const CANDIDATE_RADIUS_M = 25;
 const MAX_CANDIDATE_COUNT = 12;
 const MAX_TRANSITION_M = 50;
 
@@ -84,7 +84,12 @@ export function matchSamples(graph: PathGraph, samples: LineSample[]): MatchedIn
       const cost = state.totalCost + getTransitionCost(state, sample, candidate);
       if (cost < bestCost) [previous, bestCost] = [state, cost];
     }
-    return { sample, candidate, previous, totalCost: bestCost + getEmissionCost(sample, candidate) };
+    return {
+      sample,
+      candidate,
+      previous,
+      totalCost: bestCost + getEmissionCost(sample, candidate),
+    };
   }
 
   // Sorted by ascending totalCost, which lets createState stop early.
@@ -98,7 +103,8 @@ export function matchSamples(graph: PathGraph, samples: LineSample[]): MatchedIn
   const intervals: MatchedInterval[] = [];
   for (let state = states[0]; state?.previous; state = state.previous) {
     const { previous, candidate } = state;
-    const spans = previous.candidate && candidate && router.listSpans(previous.candidate, candidate);
+    const spans =
+      previous.candidate && candidate && router.listSpans(previous.candidate, candidate);
     intervals.push({ from: previous.sample, to: state.sample, spans });
   }
   return intervals.reverse();

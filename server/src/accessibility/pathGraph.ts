@@ -1,21 +1,25 @@
 import Flatbush from 'flatbush';
 import type { LineString, Point, Position } from 'geojson';
 import TinyQueue from 'tinyqueue';
-import { isWalkable, type MapTags } from './mapTags.js';
+import { classifyObstacle, isWalkable, type MapAttributes, type ObstacleKind } from './mapTags.js';
 import { measurePlaneM, type PlanePoint, type Projection } from './plane.js';
 
-export interface MapFeature {
+export const ANALYZED_LAYERS = ['way', 'barrier', 'facility'];
+
+/** A row of map_features in one of ANALYZED_LAYERS. */
+export interface MapFeature extends MapAttributes {
+  layer: string;
+  name: string | null;
   geometry: Point | LineString;
-  tags: MapTags;
 }
 
 export interface PathNode extends PlanePoint {
-  tags: MapTags;
+  obstacle: ObstacleKind | null;
   edges: PathEdge[];
 }
 
-export interface PathWay {
-  tags: MapTags;
+export interface PathWay extends MapAttributes {
+  obstacle: ObstacleKind | null;
   lengthM: number;
 }
 
@@ -45,14 +49,15 @@ export function buildPathGraph(features: MapFeature[], projection: Projection): 
     const [lng = 0, lat = 0] = position;
     const key = position.join();
     const { x, y } = projection.toPlane({ lat, lng });
-    const node = nodesByPosition.get(key) ?? { x, y, tags: {}, edges: [] };
+    const node = nodesByPosition.get(key) ?? { x, y, obstacle: null, edges: [] };
     nodesByPosition.set(key, node);
     return node;
   }
 
-  for (const { geometry, tags } of features) {
-    if (geometry.type !== 'LineString' || !isWalkable(tags)) continue;
-    const way = { tags, lengthM: 0 };
+  for (const feature of features) {
+    const { geometry, kind, tags } = feature;
+    if (geometry.type !== 'LineString' || !isWalkable(feature)) continue;
+    const way = { kind, tags, obstacle: classifyObstacle(feature), lengthM: 0 };
     let start: PathNode | undefined;
     for (const end of geometry.coordinates.map(getOrCreateNode)) {
       if (start && start !== end) {
@@ -65,9 +70,9 @@ export function buildPathGraph(features: MapFeature[], projection: Projection): 
       start = end;
     }
   }
-  for (const { geometry, tags } of features) {
-    const node = geometry.type === 'Point' && nodesByPosition.get(geometry.coordinates.join());
-    if (node) node.tags = tags;
+  for (const feature of features.filter(({ layer }) => layer === 'barrier')) {
+    const node = nodesByPosition.get(feature.geometry.coordinates.join());
+    if (node) node.obstacle ??= classifyObstacle(feature);
   }
   return { nodes: [...nodesByPosition.values()], findEdgesNear: indexEdges(edges) };
 }

@@ -11,7 +11,7 @@ export interface Projection {
   toCoordinate(point: PlanePoint): Coordinate;
 }
 
-const METRES_PER_DEGREE = 111_195;
+export const METRES_PER_DEGREE = 111_195;
 
 /** An equirectangular projection; its scale error is under 0.5% within 20 km of `origin`. */
 export function createProjection(origin: Coordinate): Projection {
@@ -42,7 +42,11 @@ export interface LineSample extends PlanePoint {
 }
 
 /** Returns a point every `intervalM` along `line`, and both of its ends. */
-export function sampleLine(line: PlanePoint[], intervalM: number, startDistanceM = 0): LineSample[] {
+export function sampleLine(
+  line: PlanePoint[],
+  intervalM: number,
+  startDistanceM = 0,
+): LineSample[] {
   const samples: LineSample[] = [];
   let vertexDistanceM = 0;
   let previous: PlanePoint | undefined;

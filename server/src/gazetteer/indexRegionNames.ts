@@ -10,13 +10,17 @@ const BATCH_SIZE = 2000;
 const SUBURB_RADIUS_M = 1500;
 /** Ways of one name within about 300 m of each other are one street. */
 const STREET_GAP_DEGREES = 0.004;
-const ALIAS_TAGS = ['alt_name', 'name:en', 'name:cy', 'name:gd', 'name:ga', 'name:sv', 'name:fi'];
 
 interface NamedFeature extends Coordinate {
   kind: PlaceKind;
   name: string;
-  tags: Partial<Record<string, string>>;
+  aliases: string[];
+  taggedPopulation: string | null;
 }
+
+const TAG_COLUMNS = sql`
+  ARRAY(SELECT value FROM jsonb_each_text(tags) WHERE key ~ '^(alt_name|name:)') AS aliases,
+  tags ->> 'population' AS tagged_population`;
 
 function selectLocalities(regionId: number): RawBuilder<NamedFeature> {
   return sql`
@@ -26,13 +30,13 @@ function selectLocalities(regionId: number): RawBuilder<NamedFeature> {
         WHEN kind IN ('suburb', 'quarter') THEN 'suburb'
         ELSE 'neighbourhood'
       END AS kind,
-      name, tags, ST_Y(geometry) AS lat, ST_X(geometry) AS lng
+      name, ${TAG_COLUMNS}, ST_Y(geometry) AS lat, ST_X(geometry) AS lng
     FROM map_features WHERE region_id = ${regionId} AND layer = 'place' AND name IS NOT NULL`;
 }
 
 function selectOtherFeatures(regionId: number): RawBuilder<NamedFeature> {
   return sql`
-    SELECT kind, name, tags, ST_Y(point) AS lat, ST_X(point) AS lng FROM (
+    SELECT kind, name, ${TAG_COLUMNS}, ST_Y(point) AS lat, ST_X(point) AS lng FROM (
       SELECT 'park' AS kind, name, tags, geometry AS point
       FROM map_features WHERE region_id = ${regionId} AND layer = 'park'
       UNION ALL
@@ -51,13 +55,13 @@ function selectOtherFeatures(regionId: number): RawBuilder<NamedFeature> {
 }
 
 function toEntries(feature: NamedFeature, suburbName: string | undefined) {
-  const { kind, name, tags, lat, lng } = feature;
+  const { kind, name, aliases, taggedPopulation, lat, lng } = feature;
   const town = findEnclosingTown(feature);
   const contextParts = kind === 'town' ? [town?.context] : [suburbName, town?.name];
   const context = joinLabel(...contextParts.filter(part => part !== name));
-  const taggedPopulation = /^\d{1,8}$/.test(tags.population ?? '') ? Number(tags.population) : 0;
-  const population = Math.max(taggedPopulation, NOMINAL_POPULATIONS[kind]);
-  const names = [name, ...ALIAS_TAGS.flatMap(tag => tags[tag]?.split(';') ?? [])];
+  const isCount = /^\d{1,8}$/.test(taggedPopulation ?? '');
+  const population = Math.max(isCount ? Number(taggedPopulation) : 0, NOMINAL_POPULATIONS[kind]);
+  const names = [name, ...aliases.flatMap(alias => alias.split(';'))];
   const keys = [...new Set(names.flatMap(listNameKeys))];
   return keys.map(key => ({ key, kind, name, context, population, lat, lng }));
 }
@@ -90,7 +94,9 @@ export async function indexRegionNames(transaction: Database, regionId: number):
     toEntries(feature, findSuburbs(feature, SUBURB_RADIUS_M, 1)[0]?.name);
   await insertEntries(transaction, regionId, localities.flatMap(listEntries));
 
-  await sql`DECLARE named_features CURSOR FOR ${selectOtherFeatures(regionId)}`.execute(transaction);
+  await sql`DECLARE named_features CURSOR FOR ${selectOtherFeatures(regionId)}`.execute(
+    transaction,
+  );
   const fetchBatch = sql<NamedFeature>`FETCH ${sql.lit(BATCH_SIZE)} FROM named_features`;
   for (;;) {
     const { rows } = await fetchBatch.execute(transaction);

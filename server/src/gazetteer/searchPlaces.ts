@@ -39,7 +39,11 @@ async function searchQualifiedName(
   return [];
 }
 
-async function searchReadings(database: Database, readings: QueryReading[], near: Coordinate | null) {
+async function searchReadings(
+  database: Database,
+  readings: QueryReading[],
+  near: Coordinate | null,
+) {
   for (const reading of readings) {
     const matches =
       reading.qualifierWords.length > 0

@@ -21,7 +21,8 @@ function loadTowns() {
   const entries: { key: string; town: Town; isAlias: boolean }[] = [];
   for (const line of readFileSync(TOWNS_FILE_URL, 'utf8').split('\n')) {
     if (line === '' || line.startsWith('#')) continue;
-    const [name = '', county = '', nation = '', lat, lng, population, ...aliases] = line.split('\t');
+    const [name = '', county = '', nation = '', lat, lng, population, ...aliases] =
+      line.split('\t');
     const town: Town = {
       kind: 'town',
       name,

@@ -2,6 +2,7 @@ import type { Operation } from '../http/defineOperation.js';
 import { authOperations } from './auth/router.js';
 import { blockOperations } from './blocks/router.js';
 import { followOperations } from './follows/router.js';
+import { geocodeOperations } from './geocode/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
 import { mediaOperations } from './media/router.js';
@@ -14,6 +15,7 @@ export const operations: Operation[] = [
   ...authOperations,
   ...blockOperations,
   ...followOperations,
+  ...geocodeOperations,
   ...healthOperations,
   ...meOperations,
   ...mediaOperations,
