@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import dotenv from 'dotenv';
+import { refreshStaleAccessibility } from '../accessibility/reports.js';
 import { parseDatabaseUrl } from '../config.js';
 import { withDatabase } from '../database/connection.js';
 import { migrateDatabase } from '../database/migrate.js';
@@ -21,5 +22,8 @@ try {
   console.log(`Imported region "${name}"`);
 } catch (error) {
   console.error(`Nothing was imported. ${error instanceof Error ? error.message : error}`);
-  process.exitCode = 1;
+  process.exit(1);
 }
+
+console.log('Checking routes against the new map data');
+await withDatabase(parseDatabaseUrl(process.env), refreshStaleAccessibility);

@@ -1,3 +1,4 @@
+import { refreshStaleAccessibilityJob } from '../accessibility/jobs.js';
 import { deleteExpiredCredentialsJob, sendVerificationCodeJob } from '../resources/auth/jobs.js';
 import { deleteOrphanedMediaJob } from '../resources/media/jobs.js';
 import type { Job } from './defineJob.js';
@@ -8,4 +9,6 @@ export const jobs: Job[] = [
   deleteExpiredCredentialsJob,
   // Media
   deleteOrphanedMediaJob,
+  // Routes
+  refreshStaleAccessibilityJob,
 ];
