@@ -16,6 +16,12 @@ CREATE TABLE walks (
   -- The whole track, for the owner only.
   polyline text NOT NULL,
   segment_starts integer[] NOT NULL,
+  -- Per point, for GPX export: seconds since started_at, and metres. Empty when unknown.
+  time_offsets_seconds jsonb NOT NULL DEFAULT '[]',
+  altitudes_m jsonb NOT NULL DEFAULT '[]',
+  -- The ends that cropping removed, as {lat, lng}. Masking still protects them.
+  uncropped_start jsonb,
+  uncropped_end jsonb,
   -- What maskTrack lets others see.
   visible_polyline text NOT NULL DEFAULT '',
   visible_segment_starts integer[] NOT NULL DEFAULT '{}',

@@ -6,6 +6,7 @@ CREATE TABLE routes (
   name text NOT NULL,
   area_name text NOT NULL,
   -- The masked track and its first point. A route never stores what others may not see.
+  -- When a new home location masks all of it, the track is empty and the start is (0, 0).
   polyline text NOT NULL,
   segment_starts integer[] NOT NULL,
   start_lat double precision NOT NULL,

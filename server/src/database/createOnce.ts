@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { ApiError } from '../http/errors.js';
+import { createIdConflictError } from '../http/errors.js';
 import type { Database } from './connection.js';
 
 const ownerColumns = {
@@ -38,7 +38,7 @@ export function createOnce(
       return true;
     }
     if (existingRow.ownerId !== ownerId) {
-      throw new ApiError(409, 'id_conflict', 'That could not be saved. Please create it again.');
+      throw createIdConflictError();
     }
     return false;
   });

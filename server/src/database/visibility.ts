@@ -37,8 +37,10 @@ export function isWalkVisible(viewerId: string, table = 'walks'): Predicate {
     ${sql.ref(`${table}.visibility`)} = 'public' AND ${isUserVisible(viewerId, `${table}.ownerId`)}))`;
 }
 
+/** A route's track is empty while its owner's home location masks all of it. */
 export function isRouteVisible(viewerId: string, table = 'routes'): Predicate {
-  return sql`(${isNotHidden(table)} AND ${isContributorVisible(viewerId, `${table}.ownerId`)})`;
+  return sql`(${isNotHidden(table)} AND ${sql.ref(`${table}.polyline`)} <> ''
+    AND ${isContributorVisible(viewerId, `${table}.ownerId`)})`;
 }
 
 /** The caller also checks the review's route. */

@@ -37,6 +37,11 @@ export function createForbiddenError(message: string): ApiError {
   return new ApiError(403, 'forbidden', message);
 }
 
+/** A client-generated ID that belongs to something else. */
+export function createIdConflictError(): ApiError {
+  return new ApiError(409, 'id_conflict', 'That could not be saved. Please create it again.');
+}
+
 export function createFieldError(field: string, message: string): ApiError {
   return new ApiError(400, 'invalid_input', message, { [field]: message });
 }

@@ -7,8 +7,10 @@ import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
 import { mediaOperations } from './media/router.js';
 import { reportOperations } from './reports/router.js';
+import { routePublishingOperations } from './routePublishing/router.js';
 import { tileOperations } from './tiles/router.js';
 import { userOperations } from './users/router.js';
+import { walkOperations } from './walks/router.js';
 
 /** Every operation of the API, by resource in alphabetical order. */
 export const operations: Operation[] = [
@@ -20,6 +22,8 @@ export const operations: Operation[] = [
   ...meOperations,
   ...mediaOperations,
   ...reportOperations,
+  ...routePublishingOperations,
   ...tileOperations,
   ...userOperations,
+  ...walkOperations,
 ];

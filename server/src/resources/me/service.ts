@@ -1,5 +1,6 @@
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { createFieldError } from '../../http/errors.js';
+import { remaskUserContent } from '../../privacy/remaskUserContent.js';
 import { redeemEmailCode } from '../auth/emailCodes.js';
 import { hashPassword, verifyPassword } from '../auth/passwords.js';
 import { enforceRateLimit } from '../auth/rateLimits.js';
@@ -20,6 +21,9 @@ export function updateProfile(
       await assertOwnsPhotos(transaction, viewerId, [changes.avatarPhotoId]);
     }
     const user = await updateUser(transaction, viewerId, changes);
+    if (changes.homeLat !== undefined) {
+      await remaskUserContent(transaction, viewerId);
+    }
     return user;
   });
 }
