@@ -51,6 +51,17 @@ test('links the walk to its route and gives it the route’s attributes', async 
   expect(body).toMatchObject({ publishedRouteId: route.id, surface: 'gravel' });
 });
 
+test('names the area after the nearest town when it is left out', async () => {
+  const route = await publishWalk(owner, await saveWalk(owner), { areaName: undefined });
+  expect(route.areaName).toBe('Bristol');
+});
+
+test('previews an empty track when nothing would be visible', async () => {
+  const { polyline, segmentStarts } = await saveWalk(owner, { track: createStraightTrack(510) });
+  const preview = await owner.api.post('/routes/preview').send({ polyline, segmentStarts });
+  expect(preview.body).toMatchObject({ polyline: '', mappedObstacles: [] });
+});
+
 test('shares only the chosen photos', async () => {
   const photoIds = [(await createPhoto(server, owner)).id, (await createPhoto(server, owner)).id];
   const walk = await saveWalk(owner, { photoIds });

@@ -1,3 +1,4 @@
+import { refreshRouteAccessibility } from '../accessibility/reports.js';
 import type { Database } from '../database/connection.js';
 import {
   lockOwnerMaskOptions,
@@ -28,6 +29,7 @@ async function remaskRoute(transaction: Database, routeId: string, options: Owne
       .set({ ...columns, isPartlyHidden })
       .where('id', '=', routeId)
       .execute();
+    await refreshRouteAccessibility(transaction, routeId);
   }
 }
 

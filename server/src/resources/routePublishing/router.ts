@@ -1,3 +1,5 @@
+import { computeAccessibilityReport, listMappedObstacles } from '../../accessibility/reports.js';
+import { decodeTrack } from '../../geometry/track.js';
 import { defineOperation } from '../../http/defineOperation.js';
 import { lockOwnerMaskOptions, maskRouteColumns } from '../../privacy/storedMasks.js';
 import {
@@ -29,7 +31,14 @@ const previewRoute = defineOperation({
   async handler({ database, viewerId, body }) {
     const maskOptions = await lockOwnerMaskOptions(database, viewerId);
     const { polyline, segmentStarts, isPartlyHidden } = maskRouteColumns(body, maskOptions, body);
-    return { polyline, segmentStarts, isPartlyHidden };
+    const visibleTrack = decodeTrack({ polyline, segmentStarts });
+    const { report } = await computeAccessibilityReport(database, visibleTrack);
+    return {
+      polyline,
+      segmentStarts,
+      isPartlyHidden,
+      mappedObstacles: listMappedObstacles(report),
+    };
   },
 });
 

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { mappedObstaclesSchema } from '../../accessibility/schemas.js';
 import { limits } from '../../limits.js';
 import {
   createPhotoIdsSchema,
@@ -20,7 +21,9 @@ export const routeInputSchema = z
     id: idSchema,
     sourceWalkId: idSchema,
     name: createTextSchema('Name', limits.routeName),
-    areaName: createTextSchema('Area', limits.areaName),
+    areaName: createTextSchema('Area', limits.areaName)
+      .optional()
+      .meta({ description: 'Defaults to the locality nearest to the visible start.' }),
     buggyFriendly: z.boolean('Say whether the route is buggy-friendly.'),
     stepFree: z.boolean('Say whether the route is step-free.'),
     surface: surfaceSchema,
@@ -39,7 +42,9 @@ export const routePreviewInputSchema = z
 
 const visibleRouteShape = { ...encodedTrackSchema.shape, isPartlyHidden: z.boolean() };
 
-export const routePreviewSchema = z.object(visibleRouteShape).meta({ id: 'RoutePreview' });
+export const routePreviewSchema = z
+  .object({ ...visibleRouteShape, mappedObstacles: mappedObstaclesSchema })
+  .meta({ id: 'RoutePreview' });
 
 export const publishedRouteSchema = z
   .object({ id: idSchema, areaName: z.string(), distanceM: z.int(), ...visibleRouteShape })

@@ -1,6 +1,13 @@
+import { refreshRouteAccessibility } from '../../accessibility/reports.js';
 import type { Database } from '../../database/connection.js';
+import { findNearestLocality } from '../../gazetteer/findNearestLocality.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
-import { ApiError, createForbiddenError, createIdConflictError } from '../../http/errors.js';
+import {
+  ApiError,
+  createFieldError,
+  createForbiddenError,
+  createIdConflictError,
+} from '../../http/errors.js';
 import { limits } from '../../limits.js';
 import { lockOwnerMaskOptions, maskRouteColumns } from '../../privacy/storedMasks.js';
 import { assertOwnsPhotos } from '../media/ownership.js';
@@ -27,6 +34,17 @@ async function assertWalkPublishable(transaction: Database, route: RouteInput, d
   }
 }
 
+async function findAreaName(database: Database, route: { startLat: number; startLng: number }) {
+  const locality = await findNearestLocality(database, {
+    lat: route.startLat,
+    lng: route.startLng,
+  });
+  if (!locality) {
+    throw createFieldError('areaName', 'We couldn’t find a town nearby. Please name the area.');
+  }
+  return locality.name;
+}
+
 /** Publishing the same walk under the same ID again replaces the route and keeps its reviews. */
 export function publishWalk(
   { database, viewerId }: ViewerContext,
@@ -47,6 +65,7 @@ export function publishWalk(
     const columns = {
       ...route,
       ...geometry,
+      areaName: route.areaName ?? (await findAreaName(transaction, geometry)),
       distanceM: Math.round(walk.distanceM),
       elevationGainM: walk.elevationGainM,
     };
@@ -58,6 +77,7 @@ export function publishWalk(
       )
       .returning(['id', 'areaName', 'distanceM', 'polyline', 'segmentStarts', 'isPartlyHidden'])
       .executeTakeFirstOrThrow(createIdConflictError);
+    await refreshRouteAccessibility(transaction, route.id);
 
     const { buggyFriendly, stepFree, surface, difficulty } = route;
     await transaction
