@@ -1,3 +1,43 @@
+-- Web Mercator metres. The projection is conformal, so within 50 km its distances rank routes as
+-- true ones do to within 1%, and an index on `point` orders by them without a recheck.
+CREATE FUNCTION project_to_mercator(lat double precision, lng double precision) RETURNS point
+LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+RETURN point(6371008.8 * radians(lng), 6371008.8 * asinh(tan(radians(lat))));
+
+-- Returns {polyline, segmentStarts} with at most 64 points, which bounds the size of a list page.
+CREATE FUNCTION simplify_track(polyline text, segment_starts integer[]) RETURNS jsonb
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  max_point_count CONSTANT integer := 64;
+  points public.geometry := public.ST_LineFromEncodedPolyline(polyline);
+  -- In degrees; about 1 m.
+  tolerance double precision := 0.00001;
+  segments public.geometry;
+  outline public.geometry;
+BEGIN
+  IF public.ST_NPoints(points) <= max_point_count THEN
+    RETURN jsonb_build_object('polyline', polyline, 'segmentStarts', segment_starts);
+  END IF;
+
+  SELECT public.ST_Collect(line ORDER BY segment_number) INTO segments FROM (
+    SELECT width_bucket(path[1] - 1, segment_starts) AS segment_number,
+      public.ST_MakeLine(geom ORDER BY path) AS line
+    FROM public.ST_DumpPoints(points) GROUP BY 1
+  ) AS lines;
+  -- The tolerance is bounded because a segment keeps both of its ends.
+  LOOP
+    outline := public.ST_Simplify(segments, tolerance, true);
+    EXIT WHEN public.ST_NPoints(outline) <= max_point_count OR tolerance > 0.1;
+    tolerance := tolerance * 1.5;
+  END LOOP;
+
+  RETURN (
+    SELECT jsonb_build_object(
+      'polyline', public.ST_AsEncodedPolyline(public.ST_MakeLine(geom ORDER BY ordinality)),
+      'segmentStarts', jsonb_agg(ordinality - 1 ORDER BY ordinality) FILTER (WHERE path[2] = 1))
+    FROM public.ST_DumpPoints(outline) WITH ORDINALITY);
+END $$;
+
 CREATE TABLE routes (
   id uuid PRIMARY KEY,
   -- Null is "Former member".
@@ -5,14 +45,19 @@ CREATE TABLE routes (
   source_walk_id uuid UNIQUE REFERENCES walks ON DELETE SET NULL,
   name text NOT NULL,
   area_name text NOT NULL,
+  -- Without full stops and apostrophes, so that "st marys" matches "St. Mary's".
+  search_text text NOT NULL GENERATED ALWAYS AS (
+    translate(normalize_search_text(name || ' ' || area_name), '.''', '')
+  ) STORED,
   -- The masked track and its first point. A route never stores what others may not see.
   -- When a new home location masks all of it, the track is empty and the start is (0, 0).
   polyline text NOT NULL,
   segment_starts integer[] NOT NULL,
+  outline jsonb NOT NULL GENERATED ALWAYS AS (simplify_track(polyline, segment_starts)) STORED,
   start_lat double precision NOT NULL,
   start_lng double precision NOT NULL,
-  start_point geography(Point) NOT NULL
-    GENERATED ALWAYS AS (ST_Point(start_lng, start_lat, 4326)::geography) STORED,
+  start_position point NOT NULL
+    GENERATED ALWAYS AS (project_to_mercator(start_lat, start_lng)) STORED,
   is_start_public boolean NOT NULL DEFAULT false,
   is_end_public boolean NOT NULL DEFAULT false,
   is_partly_hidden boolean NOT NULL DEFAULT false,
@@ -32,7 +77,8 @@ CREATE TABLE routes (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX routes_start_point_index ON routes USING gist (start_point) WHERE NOT hidden;
+CREATE INDEX routes_start_position_index ON routes USING gist (start_position) WHERE NOT hidden;
+CREATE INDEX routes_search_text_index ON routes USING gin (search_text gin_trgm_ops);
 CREATE INDEX routes_owner_index ON routes (owner_id);
 
 ALTER TABLE walks ADD FOREIGN KEY (route_id) REFERENCES routes ON DELETE SET NULL;
@@ -55,6 +101,8 @@ CREATE TABLE reviews (
   UNIQUE (author_id, route_id)
 );
 CREATE INDEX reviews_route_index ON reviews (route_id, created_at DESC, id DESC);
+CREATE INDEX reviews_with_photos_index ON reviews (route_id, created_at DESC, id DESC)
+  WHERE photo_ids <> '{}';
 
 CREATE TRIGGER sync_media_attachments AFTER INSERT OR UPDATE OF photo_ids OR DELETE ON reviews
 FOR EACH ROW EXECUTE FUNCTION sync_media_attachments();
@@ -90,3 +138,4 @@ CREATE TABLE favourites (
   PRIMARY KEY (user_id, route_id)
 );
 CREATE INDEX favourites_route_index ON favourites (route_id);
+CREATE INDEX favourites_user_index ON favourites (user_id, created_at DESC, route_id DESC);

@@ -5,10 +5,15 @@ export function toGeography({ lat, lng }: Coordinate): RawBuilder<string> {
   return sql`ST_Point(${lng}, ${lat}, 4326)::geography`;
 }
 
-/** Substring match that ignores case and accents, and treats `%`, `_` and `\` as text. */
-export function containsText(column: string, searchText: string): RawBuilder<boolean> {
+/** A LIKE pattern for a normalised column. It treats `%`, `_` and `\` as text. */
+export function toSubstringPattern(searchText: string): RawBuilder<string> {
   // Escaping follows normalisation, which turns full-width characters into wildcards.
   const escapedText = sql`
     regexp_replace(normalize_search_text(${searchText}), '[%_\\\\]', '\\\\\\&', 'g')`;
-  return sql`normalize_search_text(${sql.ref(column)}) LIKE '%' || ${escapedText} || '%'`;
+  return sql`'%' || ${escapedText} || '%'`;
+}
+
+/** Substring match that ignores case and accents. */
+export function containsText(column: string, searchText: string): RawBuilder<boolean> {
+  return sql`normalize_search_text(${sql.ref(column)}) LIKE ${toSubstringPattern(searchText)}`;
 }

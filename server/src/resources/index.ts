@@ -1,13 +1,16 @@
 import type { Operation } from '../http/defineOperation.js';
 import { authOperations } from './auth/router.js';
 import { blockOperations } from './blocks/router.js';
+import { favouriteOperations } from './favourites/router.js';
 import { followOperations } from './follows/router.js';
 import { geocodeOperations } from './geocode/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
 import { mediaOperations } from './media/router.js';
 import { reportOperations } from './reports/router.js';
+import { reviewOperations } from './reviews/router.js';
 import { routePublishingOperations } from './routePublishing/router.js';
+import { routeOperations } from './routes/router.js';
 import { tileOperations } from './tiles/router.js';
 import { userOperations } from './users/router.js';
 import { walkOperations } from './walks/router.js';
@@ -16,13 +19,16 @@ import { walkOperations } from './walks/router.js';
 export const operations: Operation[] = [
   ...authOperations,
   ...blockOperations,
+  ...favouriteOperations,
   ...followOperations,
   ...geocodeOperations,
   ...healthOperations,
   ...meOperations,
   ...mediaOperations,
   ...reportOperations,
+  ...reviewOperations,
   ...routePublishingOperations,
+  ...routeOperations,
   ...tileOperations,
   ...userOperations,
   ...walkOperations,

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { limits } from '../../limits.js';
+import {
+  createPhotoIdsSchema,
+  createTextSchema,
+  difficultySchema,
+  idSchema,
+  surfaceSchema,
+  timestampSchema,
+} from '../../schemas/common.js';
+import { encodedTrackSchema } from '../../schemas/track.js';
+import { reviewSchema } from '../reviews/schemas.js';
+import { userSummarySchema } from '../users/userSummary.js';
+import { routeSummarySchema } from './summary.js';
+
+export const routeSchema = routeSummarySchema
+  .extend({
+    ...encodedTrackSchema.shape,
+    isPartlyHidden: z.boolean(),
+    elevationGainM: z.int().nullable(),
+    tagCounts: z.record(z.string(), z.int()).meta({ description: 'Review count by ReviewTag.' }),
+    photoUrls: z.array(z.string()).meta({ description: 'The owner’s photos.' }),
+    photoIds: z.array(idSchema).optional().meta({ description: 'For the owner only.' }),
+    reviewPhotoUrls: z.array(z.string()).meta({ description: 'From the newest reviews.' }),
+    owner: userSummarySchema.nullable().meta({ description: 'Null is “Former member”.' }),
+    ownReview: reviewSchema.nullable(),
+    createdAt: timestampSchema,
+  })
+  .meta({ id: 'Route' });
+
+/** What an owner states about a route, when publishing or editing it. */
+export const routeAttributesSchema = z.object({
+  name: createTextSchema('Route name', limits.routeName),
+  areaName: createTextSchema('Area', limits.areaName),
+  difficulty: difficultySchema,
+  surface: surfaceSchema,
+  buggyFriendly: z.boolean(),
+  stepFree: z.boolean(),
+  photoIds: createPhotoIdsSchema(limits.walkPhotos),
+});
+
+export const routeUpdateSchema = routeAttributesSchema.partial().meta({ id: 'RouteUpdate' });
+
+export type Route = z.infer<typeof routeSchema>;
+export type RouteUpdate = z.infer<typeof routeUpdateSchema>;

@@ -1,0 +1,92 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { executePrepared } from '../../database/executePrepared.js';
+import type { ViewerContext } from '../../http/defineOperation.js';
+import { limits } from '../../limits.js';
+import { idSchema } from '../../schemas/common.js';
+import { createPageQuerySchema, toPage } from '../../schemas/pagination.js';
+import { coordinateQuerySchema, createQueryNumberSchema } from '../../schemas/query.js';
+import { matchesFilters, routeFiltersSchema } from './filters.js';
+import { routeSummarySchema, selectRouteSummary } from './summary.js';
+
+const NIL_ID = '00000000-0000-0000-0000-000000000000';
+
+const radiusSchema = z.number().positive().max(limits.routeRadiusM.expanded);
+
+/** The last row's projected distance and ID, and the radius that the first page used. */
+const cursorSchema = z.tuple([z.number().min(0), idSchema, radiusSchema]);
+
+export const routeSearchSchema = z.object({
+  ...coordinateQuerySchema.shape,
+  radius: createQueryNumberSchema(radiusSchema)
+    .optional()
+    .meta({ description: 'In metres. Without it: 10 km, or 50 km when that finds nothing.' }),
+  ...routeFiltersSchema.shape,
+  ...createPageQuerySchema(cursorSchema).shape,
+});
+
+export const routeSearchPageSchema = z
+  .object({
+    items: z.array(routeSummarySchema),
+    nextCursor: z.string().nullable(),
+    radiusM: z.number().meta({ description: 'The radius that was searched.' }),
+  })
+  .meta({ id: 'RouteSearchPage' });
+
+type RouteSearch = z.infer<typeof routeSearchSchema>;
+type RouteSearchPage = z.infer<typeof routeSearchPageSchema>;
+
+async function searchWithinRadius(
+  { database, pool, viewerId }: ViewerContext,
+  search: RouteSearch,
+  radiusM: number,
+): Promise<RouteSearchPage> {
+  const { lat, lng, limit, cursor: [lastDistance, lastId] = [0, NIL_ID] } = search;
+  const origin = sql`(SELECT project_to_mercator(${lat}, ${lng}))`;
+  const projectedRadius = radiusM / Math.cos((lat * Math.PI) / 180);
+  const distance = sql<number>`routes.start_position <-> ${origin}`;
+
+  // The index orders by distance alone. WITH TIES keeps every route that shares the last start, so
+  // that the outer query can order them by ID.
+  const nearestRoutes = database
+    .selectFrom('routes')
+    .selectAll()
+    .select(distance.as('distance'))
+    .where(sql<boolean>`routes.start_position <@ circle(${origin}, ${projectedRadius})`)
+    .where(sql<boolean>`(${distance}, routes.id) > (${lastDistance}, ${lastId})`)
+    .where(matchesFilters(viewerId, search))
+    .orderBy('distance')
+    .fetch(limit + 1, 'with ties');
+  const query = database
+    .selectFrom(nearestRoutes.as('routes'))
+    .select([selectRouteSummary(viewerId).as('summary'), 'distance'])
+    .orderBy('distance')
+    .orderBy('id')
+    .limit(limit + 1);
+
+  // Search text is planned each time: a rare word is found faster through the trigram index.
+  const rows = await (search.q ? query.execute() : executePrepared(pool, query));
+  const page = toPage(
+    rows,
+    limit,
+    row => [row.distance, row.summary.id, radiusM],
+    row => row.summary,
+  );
+  return { ...page, radiusM };
+}
+
+/** Matching routes, nearest start first. */
+export async function searchRoutes(
+  context: ViewerContext,
+  search: RouteSearch,
+): Promise<RouteSearchPage> {
+  const fixedRadiusM = search.cursor?.[2] ?? search.radius;
+  const page = await searchWithinRadius(
+    context,
+    search,
+    fixedRadiusM ?? limits.routeRadiusM.default,
+  );
+  return page.items.length === 0 && fixedRadiusM === undefined
+    ? searchWithinRadius(context, search, limits.routeRadiusM.expanded)
+    : page;
+}
