@@ -62,6 +62,8 @@ CREATE TABLE routes (
   is_end_public boolean NOT NULL DEFAULT false,
   is_partly_hidden boolean NOT NULL DEFAULT false,
   distance_m integer NOT NULL,
+  -- What others see and filter on: the exact figure would give the length of the masked parts.
+  shared_distance_m integer NOT NULL GENERATED ALWAYS AS ((distance_m + 50) / 100 * 100) STORED,
   elevation_gain_m integer,
   difficulty difficulty NOT NULL,
   surface surface NOT NULL,

@@ -31,6 +31,12 @@ describe('GET /routes/:id', () => {
     expect(body.polyline).toBe(route.polyline);
   });
 
+  it('rounds the distance to 100 m for everyone but the owner', async () => {
+    await updateRow(server, 'routes', route.id, { distanceM: 1963 });
+    expect((await owner.api.get(path)).body.distanceM).toBe(1963);
+    expect((await viewer.api.get(path)).body.distanceM).toBe(2000);
+  });
+
   it('returns photo IDs to the owner only', async () => {
     expect((await owner.api.get(path)).body.photoIds).toEqual(route.photoIds);
     expect((await viewer.api.get(path)).body.photoIds).toBeUndefined();

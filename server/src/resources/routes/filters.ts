@@ -54,7 +54,7 @@ function matchesAttributes(filters: RouteFilters): RawBuilder<boolean> {
   const { minDistanceM = 0, maxDistanceM = limits.walkDistanceM.max } = filters;
   const facilityConditions = facilitySchema.options.map(kind => hasFacility(kind, facilities));
   return sql`
-    routes.distance_m BETWEEN ${minDistanceM} AND ${maxDistanceM}
+    routes.shared_distance_m BETWEEN ${minDistanceM} AND ${maxDistanceM}
     AND routes.difficulty = ANY (${difficulty.length > 0 ? difficulty : difficultySchema.options})
     AND routes.surface = ANY (${surface.length > 0 ? surface : surfaceSchema.options})
     AND (routes.has_buggy_badge OR NOT ${filters.buggy ?? false})

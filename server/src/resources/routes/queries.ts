@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { selectAccessibilityReport } from '../../accessibility/reports.js';
 import type { Database } from '../../database/connection.js';
 import { isReviewVisible, isRouteVisible } from '../../database/visibility.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
@@ -48,6 +49,7 @@ function getRouteRow({ database, viewerId }: ViewerContext, routeId: string) {
     .select([
       selectRouteSummary(viewerId).as('summary'),
       selectOptionalUserSummary('routes.ownerId').as('owner'),
+      selectAccessibilityReport().as('accessibility'),
       jsonArrayFrom(reviewsWithPhotos).as('reviewsWithPhotos'),
       'polyline',
       'segmentStarts',
@@ -74,6 +76,7 @@ export async function getRoute(context: ViewerContext, routeId: string): Promise
     segmentStarts: row.segmentStarts,
     isPartlyHidden: row.isPartlyHidden,
     elevationGainM: row.elevationGainM,
+    accessibility: row.accessibility,
     tagCounts: row.tagCounts,
     photoUrls: row.photoIds.map(signPhotoUrl),
     photoIds: row.owner?.id === viewerId ? row.photoIds : undefined,

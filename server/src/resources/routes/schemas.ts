@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { accessibilityReportSchema } from '../../accessibility/schemas.js';
 import { limits } from '../../limits.js';
 import {
   createPhotoIdsSchema,
@@ -18,6 +19,7 @@ export const routeSchema = routeSummarySchema
     ...encodedTrackSchema.shape,
     isPartlyHidden: z.boolean(),
     elevationGainM: z.int().nullable(),
+    accessibility: accessibilityReportSchema.nullable(),
     tagCounts: z.record(z.string(), z.int()).meta({ description: 'Review count by ReviewTag.' }),
     photoUrls: z.array(z.string()).meta({ description: 'The owner’s photos.' }),
     photoIds: z.array(idSchema).optional().meta({ description: 'For the owner only.' }),
@@ -28,18 +30,18 @@ export const routeSchema = routeSummarySchema
   })
   .meta({ id: 'Route' });
 
-/** What an owner states about a route, when publishing or editing it. */
-export const routeAttributesSchema = z.object({
-  name: createTextSchema('Route name', limits.routeName),
-  areaName: createTextSchema('Area', limits.areaName),
-  difficulty: difficultySchema,
-  surface: surfaceSchema,
-  buggyFriendly: z.boolean(),
-  stepFree: z.boolean(),
-  photoIds: createPhotoIdsSchema(limits.walkPhotos),
-});
-
-export const routeUpdateSchema = routeAttributesSchema.partial().meta({ id: 'RouteUpdate' });
+export const routeUpdateSchema = z
+  .object({
+    name: createTextSchema('Route name', limits.routeName),
+    areaName: createTextSchema('Area', limits.areaName),
+    difficulty: difficultySchema,
+    surface: surfaceSchema,
+    buggyFriendly: z.boolean(),
+    stepFree: z.boolean(),
+    photoIds: createPhotoIdsSchema(limits.walkPhotos),
+  })
+  .partial()
+  .meta({ id: 'RouteUpdate' });
 
 export type Route = z.infer<typeof routeSchema>;
 export type RouteUpdate = z.infer<typeof routeUpdateSchema>;

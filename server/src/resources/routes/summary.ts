@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import { mappedObstaclesSchema } from '../../accessibility/schemas.js';
 import {
   difficultySchema,
   idSchema,
@@ -16,12 +17,13 @@ export const routeSummarySchema = z
     areaName: z.string(),
     startLat: latitudeSchema,
     startLng: longitudeSchema,
-    distanceM: z.int(),
+    distanceM: z.int().meta({ description: 'Rounded to 100 m, except for the owner.' }),
     difficulty: difficultySchema,
     surface: surfaceSchema,
     buggyFriendly: z.boolean().meta({ description: 'As set by the owner.' }),
     hasBuggyBadge: z.boolean().meta({ description: 'Set by the owner, or tagged in 3 reviews.' }),
     stepFree: z.boolean(),
+    mappedObstacles: mappedObstaclesSchema,
     ratingAvg: z.number().meta({ description: '0 without reviews.' }),
     reviewCount: z.int(),
     isFavourite: z.boolean(),
@@ -39,12 +41,14 @@ export function selectRouteSummary(viewerId: string): RawBuilder<RouteSummary> {
     'areaName', routes.area_name,
     'startLat', routes.start_lat,
     'startLng', routes.start_lng,
-    'distanceM', routes.distance_m,
+    'distanceM',
+      CASE routes.owner_id WHEN ${viewerId} THEN routes.distance_m ELSE routes.shared_distance_m END,
     'difficulty', routes.difficulty,
     'surface', routes.surface,
     'buggyFriendly', routes.buggy_friendly,
     'hasBuggyBadge', routes.has_buggy_badge,
     'stepFree', routes.step_free,
+    'mappedObstacles', routes.mapped_obstacles,
     'ratingAvg', routes.rating_avg,
     'reviewCount', routes.review_count,
     'isFavourite', EXISTS (
