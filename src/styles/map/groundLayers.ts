@@ -51,6 +51,7 @@ function createAreaLayers(source: string, colors: Palette): LayerSpecification[]
       'source-layer': 'land',
       paint: { 'fill-color': colors.mapLand },
     },
+    createLandcoverLayer('plaza', colors.mapPlaza),
     createLandcoverLayer('grass', colors.mapGrass),
     createLandcoverLayer('park', colors.mapPark),
     createLandcoverLayer('wood', colors.mapWood),
