@@ -61,6 +61,8 @@ const lightPalette = {
   illustrationNearHill: '#40E0D0',
   illustrationFoliage: '#008B8B',
   illustrationFigure: '#04222B',
+  illustrationCloud: '#FFFFFF',
+  illustrationTrunk: '#04444B',
 };
 
 export type Palette = typeof lightPalette;
@@ -123,6 +125,8 @@ const darkPalette: Palette = {
   illustrationNearHill: '#1F8F88',
   illustrationFoliage: '#40E0D0',
   illustrationFigure: '#F9FAFB',
+  illustrationCloud: '#17403F',
+  illustrationTrunk: '#0A3436',
 };
 
 export const palettes: Record<ColorScheme, Palette> = { light: lightPalette, dark: darkPalette };

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { MessageView } from './MessageView';
+import { ScrollScreen } from './Screen';
+
+export function RestartView({ onRestart }: { onRestart(): void }): ReactElement {
+  return (
+    <ScrollScreen>
+      <MessageView
+        icon="baby-carriage"
+        title="We hit a bump"
+        message="Something went wrong. Any walk you’re recording or haven’t uploaded is safe."
+        action={{ label: 'Restart Pramble', icon: 'refresh', onPress: onRestart }}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useConfirmation } from './useConfirmation';
+
+/**
+ * Asks before a gesture or a button leaves a screen with unsaved edits. Returns a function that
+ * lifts the guard: call it after saving, before navigating away.
+ */
+export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const isLiftedRef = useRef(false);
+
+  usePreventRemove(hasUnsavedEdits, async ({ data }) => {
+    const shouldLeave =
+      isLiftedRef.current ||
+      (await requestConfirmation({
+        title: 'Discard your changes?',
+        message: 'What you’ve entered here hasn’t been saved.',
+        confirmLabel: 'Discard changes',
+        cancelLabel: 'Keep editing',
+        isDestructive: true,
+      }));
+    if (shouldLeave) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  return useCallback(() => {
+    isLiftedRef.current = true;
+  }, []);
+}
