@@ -1,0 +1,26 @@
+import Joi from 'joi';
+import type { StoreApi } from 'zustand/vanilla';
+import { loadPersistedStore } from '../offline/persistedStore';
+import type { PermissionService } from '../services/permissions';
+import type { KeyValueStorage } from '../services/storage';
+
+export interface OnboardingState {
+  isLocationPromptAnswered: boolean;
+}
+
+export async function loadOnboardingStore(
+  storage: KeyValueStorage,
+  permissions: PermissionService,
+): Promise<StoreApi<OnboardingState>> {
+  const store = await loadPersistedStore<OnboardingState>(storage, {
+    key: 'onboarding',
+    version: 1,
+    schema: Joi.object({ isLocationPromptAnswered: Joi.boolean() }),
+    initialState: { isLocationPromptAnswered: false },
+  });
+  if (!store.getState().isLocationPromptAnswered) {
+    const { status } = await permissions.checkLocation();
+    store.setState({ isLocationPromptAnswered: status === 'granted' });
+  }
+  return store;
+}

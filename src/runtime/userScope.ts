@@ -1,0 +1,83 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { createAuthenticatedTransport } from '../api/authenticatedTransport';
+import { createApiClient, type ApiClient } from '../api/client';
+import type { CurrentUser } from '../api/credentials';
+import { createQueryClient } from '../api/queryClient';
+import type { Session } from '../api/session';
+import type { SendRequest } from '../api/transport';
+import { createPrefixedStorage } from '../offline/prefixedStorage';
+import { clearPersistedQueries, persistQueries, restoreQueries } from '../offline/queryPersistence';
+import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
+import type { Services } from '../services';
+import type { KeyValueStorage } from '../services/storage';
+import type { ConnectionState } from './connection';
+import { loadOnboardingStore, type OnboardingState } from './onboarding';
+
+/** What belongs to one signed-in user and lives outside React. The next user sees none of it. */
+export interface UserScope {
+  userId: string;
+  userStore: StoreApi<CurrentUser>;
+  /** The user's directory in the file service. */
+  directory: string;
+  /** The user's own keys. */
+  storage: KeyValueStorage;
+  api: ApiClient;
+  queryClient: QueryClient;
+  locationWatcher: LocationWatcher;
+  onboardingStore: StoreApi<OnboardingState>;
+  /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
+  dispose(): Promise<void>;
+}
+
+export interface UserScopeDependencies {
+  services: Services;
+  session: Session;
+  sendRequest: SendRequest;
+  connectionStore: StoreApi<ConnectionState>;
+}
+
+/** Reads only local storage, so that the app starts without a network. */
+export async function createUserScope(
+  user: CurrentUser,
+  { services, session, sendRequest }: UserScopeDependencies,
+): Promise<UserScope> {
+  const userId = user.id;
+  const directory = `users/${userId}`;
+  const storage = createPrefixedStorage(services.storage, `${directory}/`);
+  const api = createApiClient(createAuthenticatedTransport(sendRequest, session, userId));
+  const cleanups: (() => unknown)[] = [];
+
+  const userStore = createStore<CurrentUser>(() => user);
+  cleanups.push(
+    session.store.subscribe(({ credentials }) => {
+      if (credentials?.user.id === userId) {
+        userStore.setState(credentials.user, true);
+      }
+    }),
+  );
+
+  const queryClient = createQueryClient();
+  await restoreQueries(queryClient, storage).catch(services.crashReporter.reportError);
+  cleanups.push(persistQueries(queryClient, storage));
+
+  const locationWatcher = createLocationWatcher(services.location);
+
+  const onboardingStore = await loadOnboardingStore(storage, services.permissions);
+
+  return {
+    userId,
+    userStore,
+    directory,
+    storage,
+    api,
+    queryClient,
+    locationWatcher,
+    onboardingStore,
+    async dispose() {
+      await Promise.all(cleanups.map(runCleanup => runCleanup()));
+      queryClient.clear();
+      await clearPersistedQueries(storage);
+    },
+  };
+}
