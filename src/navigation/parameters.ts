@@ -1,0 +1,65 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type SignedOutParameters = {
+  Welcome: undefined;
+  SignUp: undefined;
+  SignIn: undefined;
+  RequestCode: { email?: string; isPasswordForgotten?: boolean };
+  EnterCode: { email: string; isPasswordForgotten: boolean };
+};
+
+export type TabParameters = {
+  Discover: undefined;
+  Record: { routeId?: string } | undefined;
+  Feed: undefined;
+  Events: undefined;
+  Profile: undefined;
+};
+
+export type SignedInParameters = {
+  NewPassword: undefined;
+  LocationPermission: undefined;
+  Tabs: NavigatorScreenParams<TabParameters> | undefined;
+  PhotoViewer: { photoUrls: string[]; initialIndex: number };
+
+  // Routes
+  Route: { routeId: string };
+  Favourites: undefined;
+
+  // Walks
+  SaveWalk: undefined;
+  Walk: { walkId: string };
+  MyWalks: undefined;
+
+  // Community
+  NewPost: { walkId?: string; routeId?: string } | undefined;
+  Post: { postId: string };
+  User: { userId: string };
+  BlockedUsers: undefined;
+
+  // Events
+  Event: { eventId: string };
+  Notifications: undefined;
+
+  // Profile
+  VerifyEmail: undefined;
+};
+
+/** Screens that exist whether or not the user is signed in. */
+export type SharedParameters = {
+  Guidelines: undefined;
+};
+
+export type RootParameters = SignedOutParameters & SignedInParameters & SharedParameters;
+
+export type ScreenProps<Name extends keyof RootParameters> = NativeStackScreenProps<
+  RootParameters,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootParameters {}
+  }
+}

@@ -1,0 +1,3 @@
+import { RootStack } from '../rootStack';
+
+export const communityScreens = <RootStack.Group>{null}</RootStack.Group>;

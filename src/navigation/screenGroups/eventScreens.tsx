@@ -1,0 +1,3 @@
+import { RootStack } from '../rootStack';
+
+export const eventScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+import { RootStack } from '../rootStack';
+
+export const routeScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+import { RootStack } from '../rootStack';
+
+export const walkScreens = <RootStack.Group>{null}</RootStack.Group>;
