@@ -1,0 +1,9 @@
+import { createInMemoryAccounts } from './accounts';
+
+/** Each resource holds its stored rows and its handlers. None repeats the server's rules. */
+export function createInMemoryResources() {
+  const accounts = createInMemoryAccounts();
+  return {
+    accounts,
+  };
+}

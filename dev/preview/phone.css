@@ -1,0 +1,26 @@
+@font-face {
+  font-family: Comfortaa-Bold;
+  src: url('/fonts/Comfortaa-Bold.ttf');
+}
+
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  display: flex;
+  flex: 1;
+  height: 100%;
+  margin: 0;
+  min-width: 0;
+  overflow: hidden;
+}
+
+/* A phone has overlay scroll indicators and no focus ring. */
+* {
+  scrollbar-width: none;
+  outline: none;
+}

@@ -1,0 +1,34 @@
+import { render, screen, userEvent } from '@testing-library/react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { App } from '../../src/App';
+import type { InMemoryApi } from '../inMemoryApi/startInMemoryApi';
+import { createTestDevice, type TestDeviceOptions } from './testDevice';
+
+const SCREEN_METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, right: 0, bottom: 34, left: 0 },
+};
+
+/** Renders the whole app on a fake phone, and returns that phone once the first screen is up. */
+export async function renderApp(api: InMemoryApi, options?: TestDeviceOptions) {
+  const device = createTestDevice(api, options);
+  render(
+    <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
+      <App services={device.services} />
+    </SafeAreaProvider>,
+  );
+  await screen.findAllByText(/./);
+  return device;
+}
+
+export async function pressButton(name: string | RegExp) {
+  await userEvent.press(await screen.findByRole('button', { name }));
+}
+
+export async function openTab(name: string) {
+  await userEvent.press(await screen.findByRole('tab', { name }));
+}
+
+export async function fillField(label: string, text: string) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}

@@ -1,0 +1,28 @@
+import type { Phone } from './phone';
+
+const PHONE_SIZES = {
+  large: { viewport: { width: 430, height: 932 }, insets: { top: 59, bottom: 34 } },
+  small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
+};
+const ANIMATION_DURATION_MS = 500;
+
+/** Writes screenshots/NAME.SIZE.SCHEME.png for both sizes and both colour schemes. */
+export async function captureScreen({ page }: Phone, name: string) {
+  const devTools = await page.context().newCDPSession(page);
+  // Ends on the large light variant, which the test then continues in.
+  for (const sizeName of ['small', 'large'] as const) {
+    const { viewport, insets } = PHONE_SIZES[sizeName];
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+    await page.setViewportSize(viewport);
+    for (const colorScheme of ['dark', 'light'] as const) {
+      await page.emulateMedia({ colorScheme });
+      await page.waitForTimeout(ANIMATION_DURATION_MS);
+      await page.waitForFunction(() =>
+        [...document.querySelectorAll('[data-map-state]:not([data-map-state=idle])')].every(
+          map => !map.checkVisibility(),
+        ),
+      );
+      await page.screenshot({ path: `screenshots/${name}.${sizeName}.${colorScheme}.png` });
+    }
+  }
+}
