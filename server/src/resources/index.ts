@@ -1,12 +1,15 @@
 import type { Operation } from '../http/defineOperation.js';
 import { authOperations } from './auth/router.js';
 import { blockOperations } from './blocks/router.js';
+import { commentOperations } from './comments/router.js';
 import { favouriteOperations } from './favourites/router.js';
+import { feedOperations } from './feed/router.js';
 import { followOperations } from './follows/router.js';
 import { geocodeOperations } from './geocode/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
 import { mediaOperations } from './media/router.js';
+import { postOperations } from './posts/router.js';
 import { reportOperations } from './reports/router.js';
 import { reviewOperations } from './reviews/router.js';
 import { routePublishingOperations } from './routePublishing/router.js';
@@ -19,16 +22,19 @@ import { walkOperations } from './walks/router.js';
 export const operations: Operation[] = [
   ...authOperations,
   ...blockOperations,
+  ...commentOperations,
   ...favouriteOperations,
+  ...feedOperations,
   ...followOperations,
   ...geocodeOperations,
   ...healthOperations,
   ...meOperations,
   ...mediaOperations,
+  ...postOperations,
   ...reportOperations,
   ...reviewOperations,
-  ...routePublishingOperations,
   ...routeOperations,
+  ...routePublishingOperations,
   ...tileOperations,
   ...userOperations,
   ...walkOperations,

@@ -12,7 +12,10 @@ import {
 
 const MIN_PACE_DISTANCE_M = 100;
 
-function toFigures({ distanceM, movingSeconds }: Pick<WalkRow, 'distanceM' | 'movingSeconds'>) {
+export function toFigures({
+  distanceM,
+  movingSeconds,
+}: Pick<WalkRow, 'distanceM' | 'movingSeconds'>) {
   const hasPace = distanceM >= MIN_PACE_DISTANCE_M && movingSeconds > 0;
   const avgPaceSecPerKm = hasPace ? Math.round(movingSeconds / (distanceM / 1000)) : null;
   return { distanceM, movingSeconds, avgPaceSecPerKm };
