@@ -6,8 +6,9 @@ import { useUserScope } from '../context/UserScopeContext';
 import { LocationPermissionScreen } from '../screens/auth/LocationPermissionScreen';
 import { NewPasswordScreen } from '../screens/auth/NewPasswordScreen';
 import { PhotoViewerScreen } from '../screens/photos/PhotoViewerScreen';
+import { ChooseOriginScreen } from '../screens/places/ChooseOriginScreen';
 import { NavigationShell } from './NavigationShell';
-import { RootStack } from './rootStack';
+import { modalOptions, RootStack } from './rootStack';
 import { communityScreens } from './screenGroups/communityScreens';
 import { eventScreens } from './screenGroups/eventScreens';
 import { profileScreens } from './screenGroups/profileScreens';
@@ -37,6 +38,11 @@ export function SignedInNavigator(): ReactElement {
         {communityScreens}
         {eventScreens}
         {profileScreens}
+        <RootStack.Screen
+          name="ChooseOrigin"
+          component={ChooseOriginScreen}
+          options={modalOptions}
+        />
         <RootStack.Screen
           name="PhotoViewer"
           component={PhotoViewerScreen}

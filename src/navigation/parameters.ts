@@ -22,6 +22,7 @@ export type SignedInParameters = {
   LocationPermission: undefined;
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
   PhotoViewer: { photoUrls: string[]; initialIndex: number };
+  ChooseOrigin: undefined;
 
   // Routes
   Route: { routeId: string };

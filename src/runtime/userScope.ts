@@ -13,6 +13,7 @@ import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import type { ConnectionState } from './connection';
 import { loadOnboardingStore, type OnboardingState } from './onboarding';
+import { loadSearchOrigin, type SearchOrigin } from './searchOrigin';
 
 /** What belongs to one signed-in user and lives outside React. The next user sees none of it. */
 export interface UserScope {
@@ -26,6 +27,7 @@ export interface UserScope {
   queryClient: QueryClient;
   locationWatcher: LocationWatcher;
   onboardingStore: StoreApi<OnboardingState>;
+  searchOrigin: SearchOrigin;
   /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
   dispose(): Promise<void>;
 }
@@ -65,6 +67,9 @@ export async function createUserScope(
 
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 
+  const searchOrigin = await loadSearchOrigin(storage, services.permissions, locationWatcher);
+  cleanups.push(searchOrigin.dispose);
+
   return {
     userId,
     userStore,
@@ -74,6 +79,7 @@ export async function createUserScope(
     queryClient,
     locationWatcher,
     onboardingStore,
+    searchOrigin,
     async dispose() {
       await Promise.all(cleanups.map(runCleanup => runCleanup()));
       queryClient.clear();

@@ -17,11 +17,14 @@ async function findCentre(database: Database, prefix: string): Promise<Coordinat
   return rows[0];
 }
 
-/** From the most precise to the least: as typed, sector, district. */
+/** From the most precise to the least: as typed, sector, district, then respellings. */
 function listPrefixes({ outward, inward }: Postcode): string[] {
   const prefixes = [`${outward} ${inward}`, `${outward} ${inward.slice(0, 1)}`, `${outward} `];
-  // "SW1" exists only as the subdistricts SW1A to SW1Y.
-  return [...new Set([...prefixes, outward])];
+  // "SW1" exists only as SW1A to SW1Y, and "LS61" is the start of LS6 1AA typed without its space.
+  const unspacedSector = /\d\d$/.test(outward)
+    ? `${outward.slice(0, -1)} ${outward.slice(-1)}`
+    : [];
+  return [...new Set([prefixes, `${outward}A`, inward === '' ? unspacedSector : []].flat())];
 }
 
 /** Answers every postcode of a known area, and says so in `context` when it had to approximate. */

@@ -12,7 +12,9 @@ export function PlaceResults({ search }: { search: PlaceSearch }): ReactElement 
     return <PlaceList places={places} onSelect={search.selectPlace} />;
   }
   if (error) {
-    return <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />;
+    return (
+      <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
+    );
   }
   if (places && !search.query.isPlaceholderData) {
     const message = 'We couldn’t find that place. Check the spelling, or try a nearby town.';

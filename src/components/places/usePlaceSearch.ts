@@ -39,7 +39,11 @@ export function usePlaceSearch(onSelect: (place: Place) => void): PlaceSearch {
   }, [submittedPlace]);
 
   return {
-    fieldProps: { value: text, onChangeText: changeText, onSubmitEditing: () => setIsSubmitted(true) },
+    fieldProps: {
+      value: text,
+      onChangeText: changeText,
+      onSubmitEditing: () => setIsSubmitted(true),
+    },
     isActive: text.trim().length >= MIN_PLACE_QUERY_LENGTH,
     query,
     selectPlace,
