@@ -1,5 +1,7 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { importSampleRegion } from '../sampleRegion.js';
+import { insertSampleReviews } from './reviews.js';
+import { insertSampleRoutes } from './routes.js';
 import { insertSeedUsers, seedUsers } from './users.js';
 
 export interface SeedContext extends Dependencies {
@@ -16,6 +18,8 @@ export const referenceSeeds: Record<string, Seed> = {
 /** Sample accounts and their content. Run in this order. */
 export const contentSeeds: Record<string, Seed> = {
   users: ({ database }) => insertSeedUsers(database),
+  routes: insertSampleRoutes,
+  reviews: insertSampleReviews,
 };
 
 /** Runs each seed that this database has not yet completed. */
