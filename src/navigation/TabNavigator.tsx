@@ -1,6 +1,9 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { RecordingIndicator } from '../components/record/RecordingIndicator';
+import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
 import { ProfileTabScreen } from '../screens/profile/ProfileTabScreen';
+import { RecordScreen } from '../screens/record/RecordScreen';
 import type { TabParameters } from './parameters';
 import { TabBar } from './TabBar';
 import { useIncomingLinks } from './useIncomingLinks';
@@ -8,13 +11,22 @@ import { useIncomingLinks } from './useIncomingLinks';
 const Tabs = createBottomTabNavigator<TabParameters>();
 
 function renderTabBar(props: BottomTabBarProps): ReactElement {
-  return <TabBar {...props} />;
+  const { state, navigation } = props;
+  const isRecordTabOpen = state.routes[state.index]?.name === 'Record';
+  return (
+    <>
+      {!isRecordTabOpen && <RecordingIndicator onPress={() => navigation.navigate('Record')} />}
+      <TabBar {...props} />
+    </>
+  );
 }
 
 export function TabNavigator(): ReactElement {
   useIncomingLinks();
+  useRecoveryPrompt();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Record" component={RecordScreen} />
       <Tabs.Screen name="Profile" component={ProfileTabScreen} />
     </Tabs.Navigator>
   );

@@ -27,12 +27,10 @@ function getContent(recorder: Recorder, units: Units): RecordingNotificationCont
 /** Shows the foreground notification from Start to Finish, and applies its Pause and Resume. */
 export function connectRecordingNotification(
   recorder: Recorder,
-  {
-    recordingNotification,
-    crashReporter,
-  }: Pick<Services, 'recordingNotification' | 'crashReporter'>,
+  services: Pick<Services, 'crashReporter' | 'lifecycle' | 'recordingNotification'>,
   getUnits: () => Units,
 ): Unsubscribe {
+  const { crashReporter, lifecycle, recordingNotification } = services;
   let shownContent: RecordingNotificationContent | null = null;
   let lastCall = Promise.resolve();
 
@@ -49,9 +47,12 @@ export function connectRecordingNotification(
 
   function syncNotification() {
     const { status } = recorder.store.getState();
-    // A walk restored as paused starts no service: that needs a visible app and the permission.
-    if (status !== 'recording' && !(status === 'paused' && shownContent)) {
+    if (status !== 'recording' && status !== 'paused') {
       hideNotification();
+      return;
+    }
+    // The service can start only from a visible app, once Start or Resume has checked permission.
+    if (!shownContent && !(status === 'recording' && lifecycle.isForeground())) {
       return;
     }
     const content = getContent(recorder, getUnits());
@@ -65,6 +66,7 @@ export function connectRecordingNotification(
   const subscriptions = [
     recorder.store.subscribe(syncNotification),
     recorder.liveStore.subscribe(syncNotification),
+    lifecycle.subscribe(syncNotification),
     recordingNotification.onAction(action => recorder[action]()),
   ];
   return () => {

@@ -6,6 +6,8 @@ import type { KeyValueStorage } from '../services/storage';
 
 export interface OnboardingState {
   isLocationPromptAnswered: boolean;
+  /** The first Start has explained background location. */
+  isRecordingPromptAnswered: boolean;
 }
 
 export async function loadOnboardingStore(
@@ -15,8 +17,11 @@ export async function loadOnboardingStore(
   const store = await loadPersistedStore<OnboardingState>(storage, {
     key: 'onboarding',
     version: 1,
-    schema: Joi.object({ isLocationPromptAnswered: Joi.boolean() }),
-    initialState: { isLocationPromptAnswered: false },
+    schema: Joi.object({
+      isLocationPromptAnswered: Joi.boolean(),
+      isRecordingPromptAnswered: Joi.boolean(),
+    }),
+    initialState: { isLocationPromptAnswered: false, isRecordingPromptAnswered: false },
   });
   if (!store.getState().isLocationPromptAnswered) {
     const { status } = await permissions.checkLocation();

@@ -8,7 +8,10 @@ import type { Session } from '../api/session';
 import type { SendRequest } from '../api/transport';
 import { createPrefixedStorage } from '../offline/prefixedStorage';
 import { clearPersistedQueries, persistQueries, restoreQueries } from '../offline/queryPersistence';
+import { createRecorder } from '../recording/createRecorder';
 import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
+import type { Recorder } from '../recording/recorderTypes';
+import { connectRecordingNotification } from '../recording/recordingNotification';
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import type { ConnectionState } from './connection';
@@ -26,6 +29,7 @@ export interface UserScope {
   api: ApiClient;
   queryClient: QueryClient;
   locationWatcher: LocationWatcher;
+  recorder: Recorder;
   onboardingStore: StoreApi<OnboardingState>;
   searchOrigin: SearchOrigin;
   /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
@@ -64,6 +68,12 @@ export async function createUserScope(
   cleanups.push(persistQueries(queryClient, storage));
 
   const locationWatcher = createLocationWatcher(services.location);
+  const recorder = createRecorder({ ...services, locationWatcher, userDirectory: directory });
+  await recorder.waitUntilRestored();
+  cleanups.push(
+    connectRecordingNotification(recorder, services, () => userStore.getState().units),
+    recorder.dispose,
+  );
 
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 
@@ -78,6 +88,7 @@ export async function createUserScope(
     api,
     queryClient,
     locationWatcher,
+    recorder,
     onboardingStore,
     searchOrigin,
     async dispose() {

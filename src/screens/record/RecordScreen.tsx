@@ -1,0 +1,83 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../components/common/IconButton';
+import { Column } from '../../components/common/Stack';
+import { FloatingCard } from '../../components/record/FloatingCard';
+import { LiveMap } from '../../components/record/LiveMap';
+import { RecordingNotice } from '../../components/record/RecordingNotice';
+import { StartCard } from '../../components/record/StartCard';
+import { StatusPills } from '../../components/record/StatusPills';
+import { WalkControls } from '../../components/record/WalkControls';
+import { WalkFigures } from '../../components/record/WalkFigures';
+import { useRecorderState } from '../../hooks/recording/useRecorder';
+import { useRecordingPermissions } from '../../hooks/recording/useRecordingPermissions';
+import type { TabParameters } from '../../navigation/parameters';
+import { spacing } from '../../styles/tokens';
+
+/** Renders on a user's action. Only the map and the figures inside it render on a fix. */
+export function RecordScreen(_props: BottomTabScreenProps<TabParameters, 'Record'>): ReactElement {
+  const insets = useSafeAreaInsets();
+  const status = useRecorderState(state => state.status);
+  const permissions = useRecordingPermissions();
+  const [isFollowing, setIsFollowing] = useState(true);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [cardHeight, setCardHeight] = useState(0);
+
+  return (
+    <View style={styles.screen}>
+      <LiveMap
+        isFollowing={isFollowing}
+        onUserMove={() => setIsFollowing(false)}
+        padding={{ top: headerHeight, bottom: cardHeight }}
+      />
+      <Column
+        gap="sm"
+        onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
+        style={[styles.header, { paddingTop: insets.top + spacing.md }]}
+      >
+        <StatusPills isLocationUsable={permissions && permissions.locationIssue === null} />
+        {permissions && <RecordingNotice {...permissions} />}
+      </Column>
+      <View style={styles.mapControls}>
+        {!isFollowing && status !== 'finished' && (
+          <IconButton
+            icon="crosshairs-gps"
+            label="Centre the map on me"
+            variant="floating"
+            color="accent"
+            onPress={() => setIsFollowing(true)}
+          />
+        )}
+      </View>
+      <View onLayout={event => setCardHeight(event.nativeEvent.layout.height)} style={styles.card}>
+        {status === 'idle' ? (
+          <StartCard
+            locationIssue={permissions?.locationIssue ?? null}
+            routeId={null}
+            routeSummary={null}
+          />
+        ) : (
+          <FloatingCard controls={<WalkControls />}>
+            <WalkFigures />
+          </FloatingCard>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { paddingHorizontal: spacing.lg, pointerEvents: 'box-none' },
+  mapControls: {
+    flexGrow: 1,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  card: { flexShrink: 1, padding: spacing.md, paddingTop: spacing.xs },
+});
