@@ -41,7 +41,7 @@ const lightPalette = {
   mapPlaza: '#F9FAF9',
   mapRoadCasing: '#DADFDC',
   mapMajorRoadCasing: '#CBD2CE',
-  mapRailway: '#C5CCCA',
+  mapRailway: '#D0D6D4',
   mapSteps: '#D6203F',
   mapLabel: '#59636B',
   mapPlaceLabel: '#37424A',

@@ -38,7 +38,7 @@ function loadTowns() {
       ...aliases.flatMap(listNameKeys).map(key => ({ key, town, isAlias: true })),
     );
   }
-  return { entries, findNearest: indexPoints(towns) };
+  return { towns, entries, findNearest: indexPoints(towns) };
 }
 
 // The towns are held in memory and read on first use, so no database has to be filled with them.
@@ -62,6 +62,10 @@ export function searchTowns(keys: string[], typoKeys: string[] = []): (Town & Pl
     if (quality) matches.push({ ...town, quality });
   }
   return matches;
+}
+
+export function listTowns(): Town[] {
+  return getTownIndex().towns;
 }
 
 export function findNearestTown(point: Coordinate, radiusM: number): Town | undefined {

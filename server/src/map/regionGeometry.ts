@@ -2,7 +2,9 @@ import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection.js';
 import { DETAIL_ZOOM_RANGE, type Bounds } from './tileGrid.js';
 
-const CELL_SIZE_DEGREES = 0.004;
+const CELL_SIZE_DEGREES = 0.002;
+/** A longer feature can lie mostly outside the extract. */
+const MAX_FEATURE_SPAN_DEGREES = 0.008;
 const MAX_GAP_DEGREES = 0.03;
 /** A cluster smaller than this share of the largest one consists of stray relation members. */
 const MIN_CLUSTER_SHARE = 0.02;
@@ -21,6 +23,7 @@ export function selectCoverage(bounds?: Bounds): RawBuilder<unknown> {
       SELECT DISTINCT ST_SnapToGrid(ST_Centroid(geometry), ${CELL_SIZE_DEGREES}::float8) AS center
       FROM staged_features
       WHERE layer IN ('way', 'building', 'landcover', 'barrier', 'facility', 'address')
+        AND ST_Length(ST_BoundingDiagonal(geometry)) < ${MAX_FEATURE_SPAN_DEGREES}
     ), clustered_cells AS (
       SELECT center, ST_ClusterDBSCAN(center, ${MAX_GAP_DEGREES}, 1) OVER () AS cluster_id
       FROM cells
@@ -29,7 +32,7 @@ export function selectCoverage(bounds?: Bounds): RawBuilder<unknown> {
       FROM clustered_cells GROUP BY cluster_id
     )
     SELECT ST_Multi(ST_Union(ST_Buffer(
-      ST_ConcaveHull(centers, 0.3), ${CELL_SIZE_DEGREES}::float8, 'quad_segs=4'
+      ST_ConcaveHull(centers, 0.2), ${CELL_SIZE_DEGREES}::float8, 'quad_segs=4'
     )))
     FROM clusters WHERE share >= ${MIN_CLUSTER_SHARE}
   )`;

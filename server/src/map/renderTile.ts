@@ -4,6 +4,8 @@ import { DETAIL_ZOOM_RANGE, TILE_BUFFER, TILE_EXTENT, type TileId } from './tile
 
 /** The highest min_zoom of any feature. */
 const MAX_DISPLAY_ZOOM = 18;
+/** Lower zooms label only settlements. */
+const MIN_NAME_ZOOM = 12;
 
 /** The tile's bounds with its buffer, in WGS 84. */
 export function selectTileArea({ z, x, y }: TileId): RawBuilder<unknown> {
@@ -39,7 +41,9 @@ export function renderTile(database: Database, tile: TileId): Promise<Buffer> {
   const maxMinZoom = tile.z < DETAIL_ZOOM_RANGE.maxzoom ? tile.z : MAX_DISPLAY_ZOOM;
   const features = sql`
     WITH visible AS MATERIALIZED (
-      SELECT layer, style_class, name, min_zoom, geometry FROM map_features
+      SELECT layer, style_class, min_zoom, geometry,
+        CASE WHEN layer = 'place' OR ${tile.z >= MIN_NAME_ZOOM} THEN name END AS name
+      FROM map_features
       WHERE geometry && ${selectTileArea(tile)} AND min_zoom <= ${maxMinZoom}
     )
     -- Streets are mapped in short pieces, and a label needs one line that is long enough.

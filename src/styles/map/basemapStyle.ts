@@ -1,5 +1,6 @@
 import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre-gl-style-spec';
 import type { Palette } from '../palettes';
+import { scaleByZoom } from './expressions';
 import { createGroundLayers, getLandLayerId } from './groundLayers';
 import { createLabelLayers, createPlaceLayer } from './labelLayers';
 import { OVERVIEW_TILES, REGION_TILES } from './mapAssets';
@@ -49,7 +50,11 @@ export function createBasemapStyle(options: BasemapOptions): StyleSpecification 
         type: 'fill',
         source: 'overview',
         'source-layer': 'water',
-        paint: { 'fill-color': colors.mapWater },
+        // The coastline is accurate to about 100 m, which at street level could put a walk at sea.
+        paint: {
+          'fill-color': colors.mapWater,
+          'fill-opacity': scaleByZoom({ 10: 1, 13: 0.45, 15: 0.2 }),
+        },
       },
       ...(hasLabels ? [createPlaceLayer('overview', colors)] : []),
       ...Object.keys(detailSources).flatMap(source => [

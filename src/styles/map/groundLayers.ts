@@ -43,6 +43,18 @@ function createAreaLayers(source: string, colors: Palette): LayerSpecification[]
     filter: matchClass(className),
     paint: { 'fill-color': color },
   });
+  const createWaterwayLayer = (
+    classNames: string[],
+    widths: Record<number, number>,
+  ): LayerSpecification => ({
+    id: `${source}-${classNames[0]}`,
+    type: 'line',
+    source,
+    'source-layer': 'waterway',
+    filter: matchClass(...classNames),
+    layout: ROUND_LINE,
+    paint: { 'line-color': colors.mapWater, 'line-width': scaleByZoom(widths) },
+  });
   return [
     {
       id: getLandLayerId(source),
@@ -57,14 +69,8 @@ function createAreaLayers(source: string, colors: Palette): LayerSpecification[]
     createLandcoverLayer('wood', colors.mapWood),
     createLandcoverLayer('pitch', colors.mapPitch),
     createLandcoverLayer('sand', colors.mapSand),
-    {
-      id: `${source}-waterway`,
-      type: 'line',
-      source,
-      'source-layer': 'waterway',
-      layout: ROUND_LINE,
-      paint: { 'line-color': colors.mapWater, 'line-width': scaleByZoom({ 9: 0.8, 18: 6 }) },
-    },
+    createWaterwayLayer(['stream', 'ditch', 'drain'], { 13: 0.7, 18: 4 }),
+    createWaterwayLayer(['river', 'canal'], { 9: 1, 13: 4, 18: 20 }),
     {
       id: `${source}-water`,
       type: 'fill',

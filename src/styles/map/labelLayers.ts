@@ -14,13 +14,15 @@ interface FacilityStyle {
   size: number;
 }
 
-// A later entry wins a collision.
-const FACILITY_STYLES: FacilityStyle[] = [
-  { className: 'bench', icon: 'bench-back', minzoom: 16.5, size: 0.55 },
+// A later entry wins a collision. Street names rank between the two lists.
+const MINOR_FACILITIES: FacilityStyle[] = [
+  { className: 'bench', icon: 'bench-back', minzoom: 16, size: 0.55 },
   { className: 'picnic', icon: 'table-picnic', minzoom: 16.5, size: 0.6 },
   { className: 'drinking_water', icon: 'cup-water', minzoom: 16.5, size: 0.6 },
   { className: 'parking', icon: 'parking', minzoom: 15.5, size: 0.6 },
   { className: 'cafe', icon: 'coffee', minzoom: 15.5, size: 0.62 },
+];
+const MAJOR_FACILITIES: FacilityStyle[] = [
   { className: 'toilets', icon: 'human-male-female', minzoom: 15, size: 0.7 },
   { className: 'playground', icon: 'slide', minzoom: 14, size: 0.72 },
 ];
@@ -74,26 +76,29 @@ export function createLabelLayers(source: string, colors: Palette): LayerSpecifi
     },
     paint: createTextPaint(color, colors),
   });
-  const facilityLayers = FACILITY_STYLES.map(
-    ({ className, icon, minzoom, size }): LayerSpecification => ({
-      id: `${source}-${className}-icon`,
-      type: 'symbol',
-      source,
-      'source-layer': 'facility',
-      minzoom,
-      filter: matchClass(className),
-      layout: { 'icon-image': icon, 'icon-size': size, 'icon-padding': 8 },
-      paint: { 'icon-color': colors.mapFacility },
-    }),
-  );
+  const createFacilityLayer = ({
+    className,
+    icon,
+    minzoom,
+    size,
+  }: FacilityStyle): LayerSpecification => ({
+    id: `${source}-${className}-icon`,
+    type: 'symbol',
+    source,
+    'source-layer': 'facility',
+    minzoom,
+    filter: matchClass(className),
+    layout: { 'icon-image': icon, 'icon-size': size, 'icon-padding': 8 },
+    paint: { 'icon-color': colors.mapFacility },
+  });
   return [
     createLineLabelLayer('waterway', colors.mapWaterLabel),
-    ...facilityLayers.slice(0, -2),
+    ...MINOR_FACILITIES.map(createFacilityLayer),
     {
       ...createLineLabelLayer('way', colors.mapLabel),
       filter: ['any', matchClass('major', 'secondary'), ['>=', ['zoom'], 14]],
     },
-    ...facilityLayers.slice(-2),
+    ...MAJOR_FACILITIES.map(createFacilityLayer),
     {
       id: `${source}-park-label`,
       type: 'symbol',
