@@ -4,7 +4,7 @@ import { App } from '../../src/App';
 import type { InMemoryApi } from '../inMemoryApi/startInMemoryApi';
 import { createTestDevice, type TestDeviceOptions } from './testDevice';
 
-const SCREEN_METRICS = {
+export const SCREEN_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
   insets: { top: 47, right: 0, bottom: 34, left: 0 },
 };

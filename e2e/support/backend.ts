@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import path from 'node:path';
@@ -34,6 +35,10 @@ export async function startBackend() {
     return response;
   }
 
+  async function listEmails(to: string): Promise<{ subject: string; text: string }[]> {
+    return (await sendControlRequest('GET', `/emails?to=${encodeURIComponent(to)}`)).json();
+  }
+
   function toAccount(authentication: Authentication) {
     const { accessToken } = authentication;
     const api = createApiClient(request => sendRequest({ ...request, accessToken }));
@@ -46,8 +51,15 @@ export async function startBackend() {
     reset: () => sendControlRequest('POST', '/reset'),
     /** Loads the development seed. */
     seed: () => sendControlRequest('POST', '/seed'),
-    async listEmails(to: string): Promise<{ subject: string; text: string }[]> {
-      return (await sendControlRequest('GET', `/emails?to=${encodeURIComponent(to)}`)).json();
+    listEmails,
+    /** Returns the code in the latest email whose subject contains subjectPart. */
+    async waitForCode(to: string, subjectPart: string) {
+      const findCode = async () =>
+        (await listEmails(to))
+          .findLast(email => email.subject.includes(subjectPart))
+          ?.text.match(/\d{6}/)?.[0];
+      await expect.poll(findCode).toBeDefined();
+      return (await findCode()) as string;
     },
     /** The account's api is the app's typed client, for arranging and checking data. */
     async createAccount(displayName: string) {

@@ -1,3 +1,5 @@
+import { listAccessibilityFaults } from './accessibilityAudit';
+import { expect } from './fixtures';
 import type { Phone } from './phone';
 
 const PHONE_SIZES = {
@@ -6,7 +8,7 @@ const PHONE_SIZES = {
 };
 const ANIMATION_DURATION_MS = 500;
 
-/** Writes screenshots/NAME.SIZE.SCHEME.png for both sizes and both colour schemes. */
+/** Writes screenshots/NAME.SIZE.SCHEME.png for both sizes and both colour schemes, and audits the screen. */
 export async function captureScreen({ page }: Phone, name: string) {
   const devTools = await page.context().newCDPSession(page);
   // Ends on the large light variant, which the test then continues in.
@@ -25,4 +27,5 @@ export async function captureScreen({ page }: Phone, name: string) {
       await page.screenshot({ path: `screenshots/${name}.${sizeName}.${colorScheme}.png` });
     }
   }
+  expect.soft(await listAccessibilityFaults(page), `accessibility of ${name}`).toEqual([]);
 }

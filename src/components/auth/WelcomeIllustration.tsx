@@ -49,7 +49,7 @@ export function WelcomeIllustration(): ReactElement {
       <Svg
         width="100%"
         height="100%"
-        viewBox="0 0 390 420"
+        viewBox="0 -180 390 600"
         preserveAspectRatio="xMidYMax slice"
         style={styles.picture}
       >

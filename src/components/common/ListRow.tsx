@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: 54,
     paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
 });
