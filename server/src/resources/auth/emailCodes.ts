@@ -24,12 +24,20 @@ function createCodeError(errorCode: string, message: string): ApiError {
   return new ApiError(400, errorCode, message, { code: message });
 }
 
-/** Replaces any earlier code for this recipient and purpose. */
+/** Replaces any earlier code for this recipient and purpose, once the email has been accepted. */
 export async function sendEmailCode(
   { database, config, mailer }: Dependencies,
   { email, purpose }: CodeRecipient,
 ): Promise<void> {
   const code = String(randomInt(10 ** codeLength)).padStart(codeLength, '0');
+  const { subject, action } = wording[purpose];
+  const text = [
+    `Enter this code in Pramble to ${action}:`,
+    code,
+    `It works once, for ${lifetimeMinutes} minutes. If you didn't ask for it, ignore this email.`,
+  ].join('\n\n');
+  await mailer.send({ to: email, subject, text });
+
   const values = {
     codeHash: createDigest(config, 'email-code', email, code),
     attemptCount: 0,
@@ -40,13 +48,6 @@ export async function sendEmailCode(
     .values({ email, purpose, ...values })
     .onConflict(conflict => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
-  const { subject, action } = wording[purpose];
-  const text = [
-    `Enter this code in Pramble to ${action}:`,
-    code,
-    `It works once, for ${lifetimeMinutes} minutes. If you didn't ask for it, ignore this email.`,
-  ].join('\n\n');
-  await mailer.send({ to: email, subject, text });
 }
 
 /** Sends within the request: the user is waiting, and must be told when no email is coming. */

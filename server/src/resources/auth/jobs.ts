@@ -13,6 +13,10 @@ export const sendVerificationCodeJob = defineJob({
       .where('id', '=', userId)
       .where('isActive', '=', true)
       .where('emailVerifiedAt', 'is', null)
+      // The user may have asked for a code while this job waited; a new one would replace it.
+      .where('email', 'not in', query =>
+        query.selectFrom('emailCodes').select('email').where('purpose', '=', 'verification'),
+      )
       .executeTakeFirst();
     if (user) {
       await sendEmailCode(dependencies, { email: user.email, purpose: 'verification' });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { useTestServer } from './support/testServer.js';
+import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
 
