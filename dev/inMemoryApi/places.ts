@@ -11,7 +11,9 @@ export function createInMemoryPlaces() {
   const handlers: Handlers = {
     'GET /geocode': ({ query }) => {
       const text = query.get('q')?.toLowerCase() ?? '';
-      const items = STORED_PLACES.filter(({ name }) => name.toLowerCase().startsWith(text)).map(place => ({ ...place, label: `${place.name}, ${place.context}` }));
+      const items = STORED_PLACES.filter(({ name }) => name.toLowerCase().startsWith(text)).map(
+        place => ({ ...place, label: `${place.name}, ${place.context}` }),
+      );
       return { items, nextCursor: null };
     },
     'GET /geocode/reverse': () => ({ areaName: 'Kluuvi', label: 'Kaisaniemen puisto, Kluuvi' }),

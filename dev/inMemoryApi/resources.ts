@@ -1,9 +1,11 @@
 import { createInMemoryAccounts } from './accounts';
+import { createInMemoryPlaces } from './places';
 
 /** Each resource holds its stored rows and its handlers. None repeats the server's rules. */
 export function createInMemoryResources() {
   const accounts = createInMemoryAccounts();
   return {
     accounts,
+    places: createInMemoryPlaces(),
   };
 }

@@ -66,7 +66,12 @@ export function BuggyCheckSection({ route }: { route: Schemas['Route'] }): React
     return (
       <Section title="Buggy check">
         <Panel>
-          <Finding icon="map-marker-question-outline" color="text" title="Not checked" notes={[note]} />
+          <Finding
+            icon="map-marker-question-outline"
+            color="text"
+            title="Not checked"
+            notes={[note]}
+          />
         </Panel>
       </Section>
     );

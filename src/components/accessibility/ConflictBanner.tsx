@@ -10,7 +10,10 @@ interface ConflictBannerProps {
 }
 
 /** Tells a route's publisher that the map contradicts their answers. It blocks nothing. */
-export function ConflictBanner({ claims, mappedObstacles }: ConflictBannerProps): ReactElement | null {
+export function ConflictBanner({
+  claims,
+  mappedObstacles,
+}: ConflictBannerProps): ReactElement | null {
   const conflict = findConflict(claims, mappedObstacles);
   if (!conflict) {
     return null;

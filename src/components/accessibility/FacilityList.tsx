@@ -6,7 +6,11 @@ import { FACILITY_LABELS } from './accessibilityLabels';
 import { describePositions } from './describeReport';
 import { WaypointRow } from './WaypointRow';
 
-export function FacilityList({ facilities }: { facilities: Schemas['RouteFacility'][] }): ReactElement {
+export function FacilityList({
+  facilities,
+}: {
+  facilities: Schemas['RouteFacility'][];
+}): ReactElement {
   const units = useUnits();
   if (facilities.length === 0) {
     return (

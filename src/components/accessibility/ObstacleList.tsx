@@ -14,7 +14,11 @@ function describeObstacle({ kind, stepCount, hasRamp }: Schemas['RouteObstacle']
   return hasRamp ? `${name} with a ramp` : name;
 }
 
-export function ObstacleList({ obstacles }: { obstacles: Schemas['RouteObstacle'][] }): ReactElement {
+export function ObstacleList({
+  obstacles,
+}: {
+  obstacles: Schemas['RouteObstacle'][];
+}): ReactElement {
   const units = useUnits();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownObstacles = isExpanded ? obstacles : obstacles.slice(0, COLLAPSED_ROW_COUNT);

@@ -11,9 +11,9 @@ type Surface = Schemas['AccessibilityReport']['surfaces'][number];
 
 const SURFACE_STYLES: Record<Surface['kind'], { label: string; color: ColorName }> = {
   paved: { label: 'Paved', color: 'accent' },
-  gravel: { label: 'Gravel', color: 'surfaceGravel' },
-  grass: { label: 'Grass', color: 'surfaceGrass' },
-  earth: { label: 'Earth', color: 'surfaceEarth' },
+  gravel: { label: 'Gravel', color: 'gravel' },
+  grass: { label: 'Grass', color: 'grass' },
+  earth: { label: 'Earth', color: 'earth' },
   unknown: { label: 'Unknown', color: 'controlBorder' },
 };
 
