@@ -1,5 +1,6 @@
 import { createInMemoryAccounts } from './accounts';
 import { createInMemoryPlaces } from './places';
+import { createInMemoryCommunity } from './community';
 
 /** Each resource holds its stored rows and its handlers. None repeats the server's rules. */
 export function createInMemoryResources() {
@@ -7,5 +8,6 @@ export function createInMemoryResources() {
   return {
     accounts,
     places: createInMemoryPlaces(),
+    community: createInMemoryCommunity(accounts),
   };
 }

@@ -10,6 +10,7 @@ import {
   type InMemoryRequest,
   type OperationName,
 } from './handlerTypes';
+import { attachInMemoryRealtime, type InMemoryRealtime } from './realtime';
 import { createInMemoryResources } from './resources';
 
 /** "lostResponse" runs the handler first; "lostRequest" does not. */
@@ -17,6 +18,7 @@ export type ScriptedFailure = Refusal | 'lostRequest' | 'lostResponse';
 
 export interface InMemoryApi extends ReturnType<typeof createInMemoryResources> {
   url: string;
+  realtime: InMemoryRealtime;
   /** Assign to an entry to replace it for one test. */
   handlers: Handlers;
   listRequests(operation: OperationName): InMemoryRequest[];
@@ -94,15 +96,18 @@ export async function startInMemoryApi(): Promise<InMemoryApi> {
     );
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
+  const realtime = attachInMemoryRealtime(server, resources.accounts);
 
   return {
     ...resources,
     handlers,
+    realtime,
     url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     listRequests: operation => requests.filter(request => request.operation === operation),
     failNext: (operation, failure) =>
       void failures.set(operation, [...(failures.get(operation) ?? []), failure]),
     async close() {
+      void realtime.server.close();
       server.close();
       server.closeAllConnections();
     },

@@ -24,3 +24,18 @@ export function updatePageItems<Item, ItemPage extends Page<Item>>(
     }
   );
 }
+
+/** Adds an item to the start of a cached list, for use with setQueryData. */
+export function prependPageItem<Item>(
+  data: InfiniteData<Page<Item>> | undefined,
+  item: Item,
+): InfiniteData<Page<Item>> | undefined {
+  return (
+    data && {
+      ...data,
+      pages: data.pages.map((page, index) =>
+        index === 0 ? { ...page, items: [item, ...page.items] } : page,
+      ),
+    }
+  );
+}

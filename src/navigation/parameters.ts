@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { FollowRelation } from '../api/people';
+import type { ReportTarget } from '../hooks/useSafety';
 
 export type SignedOutParameters = {
   Welcome: undefined;
@@ -34,10 +36,14 @@ export type SignedInParameters = {
   MyWalks: undefined;
 
   // Community
-  NewPost: { walkId?: string; routeId?: string } | undefined;
-  Post: { postId: string };
+  /** `draftId` edits a post that the server refused. */
+  NewPost: { walkId?: string; routeId?: string; draftId?: string } | undefined;
+  Post: { postId: string; focusesComposer?: boolean };
   User: { userId: string };
+  FollowList: { userId: string; relation: FollowRelation };
+  FindParents: undefined;
   BlockedUsers: undefined;
+  Report: ReportTarget;
 
   // Events
   Event: { eventId: string };

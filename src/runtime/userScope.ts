@@ -12,6 +12,7 @@ import { createRecorder } from '../recording/createRecorder';
 import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
 import type { Recorder } from '../recording/recorderTypes';
 import { connectRecordingNotification } from '../recording/recordingNotification';
+import { createRealtimeClient, type RealtimeClient } from '../realtime/realtimeClient';
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import type { ConnectionState } from './connection';
@@ -28,6 +29,7 @@ export interface UserScope {
   storage: KeyValueStorage;
   api: ApiClient;
   queryClient: QueryClient;
+  realtime: RealtimeClient;
   locationWatcher: LocationWatcher;
   recorder: Recorder;
   onboardingStore: StoreApi<OnboardingState>;
@@ -67,6 +69,9 @@ export async function createUserScope(
   await restoreQueries(queryClient, storage).catch(services.crashReporter.reportError);
   cleanups.push(persistQueries(queryClient, storage));
 
+  const realtime = createRealtimeClient({ services, session, userId });
+  cleanups.push(realtime.dispose);
+
   const locationWatcher = createLocationWatcher(services.location);
   const recorder = createRecorder({ ...services, locationWatcher, userDirectory: directory });
   await recorder.waitUntilRestored();
@@ -87,6 +92,7 @@ export async function createUserScope(
     storage,
     api,
     queryClient,
+    realtime,
     locationWatcher,
     recorder,
     onboardingStore,

@@ -1,3 +1,10 @@
-import { RootStack } from '../rootStack';
+import { BlockedUsersScreen } from '../../screens/people/BlockedUsersScreen';
+import { ReportScreen } from '../../screens/people/ReportScreen';
+import { modalOptions, RootStack } from '../rootStack';
 
-export const communityScreens = <RootStack.Group>{null}</RootStack.Group>;
+export const communityScreens = (
+  <RootStack.Group>
+    <RootStack.Screen name="BlockedUsers" component={BlockedUsersScreen} />
+    <RootStack.Screen name="Report" component={ReportScreen} options={modalOptions} />
+  </RootStack.Group>
+);

@@ -1,0 +1,8 @@
+import type { Schemas } from '../api/types';
+
+export type Topic = `post:${string}` | `event:${string}`;
+
+/** The payload of each event that the server emits. */
+export interface RealtimeEvents {
+  'comment:new': Pick<Schemas['Comment'], 'id' | 'postId' | 'authorId' | 'text'>;
+}
