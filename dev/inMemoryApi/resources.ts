@@ -1,6 +1,7 @@
 import { createInMemoryAccounts } from './accounts';
 import { createInMemoryPlaces } from './places';
 import { createInMemoryCommunity } from './community';
+import { createInMemoryMedia, createInMemoryWalks } from './walks';
 
 /** Each resource holds its stored rows and its handlers. None repeats the server's rules. */
 export function createInMemoryResources() {
@@ -9,5 +10,7 @@ export function createInMemoryResources() {
     accounts,
     places: createInMemoryPlaces(),
     community: createInMemoryCommunity(accounts),
+    media: createInMemoryMedia(),
+    walks: createInMemoryWalks(accounts.user.id),
   };
 }

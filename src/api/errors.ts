@@ -45,6 +45,13 @@ export function isNotFoundError(error: unknown): boolean {
   return hasStatus(error, 404);
 }
 
+/** For a deletion, which has succeeded when its target is already gone. */
+export function ignoreNotFoundError(error: unknown): void {
+  if (!isNotFoundError(error)) {
+    throw error;
+  }
+}
+
 export function isNetworkError(error: unknown): boolean {
   return error instanceof NetworkError;
 }

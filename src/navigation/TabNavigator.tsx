@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { RecordingIndicator } from '../components/record/RecordingIndicator';
 import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
+import { useRefusalToasts } from '../hooks/useUploads';
 import { ProfileTabScreen } from '../screens/profile/ProfileTabScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
 import type { TabParameters } from './parameters';
@@ -24,6 +25,7 @@ function renderTabBar(props: BottomTabBarProps): ReactElement {
 export function TabNavigator(): ReactElement {
   useIncomingLinks();
   useRecoveryPrompt();
+  useRefusalToasts();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Record" component={RecordScreen} />

@@ -8,6 +8,8 @@ import type { Session } from '../api/session';
 import type { SendRequest } from '../api/transport';
 import { createPrefixedStorage } from '../offline/prefixedStorage';
 import { clearPersistedQueries, persistQueries, restoreQueries } from '../offline/queryPersistence';
+import { clearQueuedRecording } from '../offline/saveRecordedWalk';
+import { createUserUploadQueue, type UserUploadQueue } from '../offline/userUploadQueue';
 import { createRecorder } from '../recording/createRecorder';
 import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
 import type { Recorder } from '../recording/recorderTypes';
@@ -32,6 +34,7 @@ export interface UserScope {
   realtime: RealtimeClient;
   locationWatcher: LocationWatcher;
   recorder: Recorder;
+  uploadQueue: UserUploadQueue;
   onboardingStore: StoreApi<OnboardingState>;
   searchOrigin: SearchOrigin;
   /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
@@ -80,6 +83,11 @@ export async function createUserScope(
     recorder.dispose,
   );
 
+  const uploadQueue = createUserUploadQueue(services, directory, { api, queryClient });
+  cleanups.push(uploadQueue.dispose);
+  await uploadQueue.waitUntilLoaded();
+  await clearQueuedRecording(recorder, uploadQueue).catch(services.crashReporter.reportError);
+
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 
   const searchOrigin = await loadSearchOrigin(storage, services.permissions, locationWatcher);
@@ -95,6 +103,7 @@ export async function createUserScope(
     realtime,
     locationWatcher,
     recorder,
+    uploadQueue,
     onboardingStore,
     searchOrigin,
     async dispose() {
