@@ -21,8 +21,8 @@ const DISTANCE_TOLERANCE_RATIO = 0.25;
 const attributeShape = {
   buggyFriendly: z.boolean().nullable(),
   stepFree: z.boolean().nullable(),
-  surface: surfaceSchema.nullable(),
-  difficulty: difficultySchema.nullable(),
+  surface: surfaceSchema.or(z.null()),
+  difficulty: difficultySchema.or(z.null()),
 };
 
 export const timeOffsetsSchema = z
@@ -35,8 +35,8 @@ export const altitudesSchema = z
 /** A track before masking, with the ends that cropping removed. */
 export const sourceTrackShape = {
   ...encodedTrackSchema.shape,
-  uncroppedStart: coordinateSchema.nullish(),
-  uncroppedEnd: coordinateSchema.nullish(),
+  uncroppedStart: coordinateSchema.or(z.null()).optional(),
+  uncroppedEnd: coordinateSchema.or(z.null()).optional(),
 };
 
 const titleSchema = createTextSchema('Title', limits.walkTitle);
@@ -127,8 +127,8 @@ export const walkSchema = z
     photoUrls: z.array(z.string()),
     timeOffsetsSeconds: timeOffsetsSchema,
     altitudesM: altitudesSchema,
-    uncroppedStart: coordinateSchema.nullable(),
-    uncroppedEnd: coordinateSchema.nullable(),
+    uncroppedStart: coordinateSchema.or(z.null()),
+    uncroppedEnd: coordinateSchema.or(z.null()),
     visibleTrack: encodedTrackSchema,
     updatedAt: timestampSchema,
   })
