@@ -9,6 +9,8 @@ const VEHICLE_WINDOW_SECONDS = 20;
 const VEHICLE_FIX_COUNT = 3;
 const SIGNAL_GAP_SECONDS = 60;
 const MAX_SIGNAL_GAP_SPEED_M_PER_S = 2;
+/** Faster than any train: the device has corrected a wrong position. */
+const RELOCATION_SPEED_M_PER_S = 300;
 const JITTER_SMOOTHING_FACTOR = 0.1;
 
 export interface MotionEstimate {
@@ -22,10 +24,6 @@ export interface MotionEstimate {
 
 export function getElapsedSeconds(from: LocationFix, to: LocationFix): number {
   return (to.timestampMs - from.timestampMs) / 1000;
-}
-
-export function measureSpeedMPerS(from: LocationFix, to: LocationFix): number {
-  return measureDistanceM(from, to) / getElapsedSeconds(from, to);
 }
 
 /** Returns a function that classifies each fix against the fixes before it. */
@@ -61,10 +59,14 @@ export function createMotionEstimator(): (fix: LocationFix) => MotionEstimate {
 
   return fix => {
     const previous = recentFixes[0] ?? fix;
-    const isAfterSignalGap = getElapsedSeconds(previous, fix) > SIGNAL_GAP_SECONDS;
-    const isGapTooFast =
-      isAfterSignalGap && measureSpeedMPerS(previous, fix) > MAX_SIGNAL_GAP_SPEED_M_PER_S;
-    if (isAfterSignalGap) {
+    const intervalSeconds = getElapsedSeconds(previous, fix);
+    const isAfterSignalGap = intervalSeconds > SIGNAL_GAP_SECONDS;
+    const maxSpeedMPerS = isAfterSignalGap
+      ? MAX_SIGNAL_GAP_SPEED_M_PER_S
+      : RELOCATION_SPEED_M_PER_S;
+    const isRelocated =
+      measureDistanceM(previous, fix) > maxSpeedMPerS * Math.max(1, intervalSeconds);
+    if (isAfterSignalGap || isRelocated) {
       recentFixes = [];
     }
 
@@ -82,7 +84,7 @@ export function createMotionEstimator(): (fix: LocationFix) => MotionEstimate {
       fix,
       ...recentFixes.slice(0, windowEndIndex < 0 ? undefined : windowEndIndex + 1),
     ];
-    const isInVehicle = isGapTooFast || vehicleSpeedFixCount >= VEHICLE_FIX_COUNT;
+    const isInVehicle = isRelocated || vehicleSpeedFixCount >= VEHICLE_FIX_COUNT;
     return { isTooFast, isInVehicle, isAfterSignalGap, jitterM };
   };
 }

@@ -5,7 +5,6 @@ import {
   createMotionEstimator,
   getElapsedSeconds,
   MAX_WALKING_SPEED_M_PER_S,
-  measureSpeedMPerS,
   SPEED_WINDOW_SECONDS,
 } from './motionEstimator';
 import { MIN_MOVING_SPEED_M_PER_S, MIN_WALK_DISTANCE_M } from './walkStatistics';
@@ -86,13 +85,13 @@ export function createPointFilter(onEvent: (event: TrackEvent) => void): PointFi
 
   function extendSegment(openSegment: OpenSegment, fix: LocationFix, jitterM: number) {
     const { lastPoint } = openSegment;
-    const speedMPerS = measureSpeedMPerS(lastPoint, fix);
+    const stepM = measureDistanceM(lastPoint, fix);
+    const speedMPerS = stepM / getElapsedSeconds(lastPoint, fix);
     if (speedMPerS > MAX_WALKING_SPEED_M_PER_S) {
       return;
     }
     openSegment.isConfirmed ||= getElapsedSeconds(lastPoint, fix) >= SPEED_WINDOW_SECONDS;
     openSegment.worstAccuracyM = Math.max(openSegment.worstAccuracyM, fix.accuracyM);
-    const stepM = measureDistanceM(lastPoint, fix);
     if (openSegment.isConfirmed && stepM >= getMinStepM(openSegment, fix, jitterM)) {
       openSegment.lastPoint = fix;
       openSegment.distanceM += stepM;

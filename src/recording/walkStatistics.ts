@@ -61,14 +61,19 @@ export function addStatisticsPoint(state: StatisticsState, point: TrackPoint): S
     measureDistanceM(stationaryCentre, point) > STATIONARY_RADIUS_M &&
     stepM >= intervalSeconds * MIN_MOVING_SPEED_M_PER_S;
   // Distance covered during a stop still takes time, or pacing to and fro would distort the pace.
-  const maxSeconds = Math.max(state.remainingStationarySeconds, stepM / STROLLING_SPEED_M_PER_S);
-  const countedSeconds = isMoving ? intervalSeconds : Math.min(intervalSeconds, maxSeconds);
+  const walkingSeconds = isMoving
+    ? intervalSeconds
+    : Math.min(intervalSeconds, stepM / STROLLING_SPEED_M_PER_S);
+  const stationarySeconds = Math.min(
+    intervalSeconds - walkingSeconds,
+    state.remainingStationarySeconds,
+  );
   return {
     distanceM: state.distanceM + stepM,
-    movingSeconds: state.movingSeconds + countedSeconds,
+    movingSeconds: state.movingSeconds + walkingSeconds + stationarySeconds,
     remainingStationarySeconds: isMoving
       ? MAX_STATIONARY_SECONDS
-      : Math.max(0, state.remainingStationarySeconds - countedSeconds),
+      : state.remainingStationarySeconds - stationarySeconds,
     stationaryCentre: isMoving ? point : stationaryCentre,
     previousPoint: point,
     elevation: addAltitude(state.elevation, point.altitudeM, state.distanceM + stepM),
