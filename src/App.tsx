@@ -8,12 +8,18 @@ import { ThemeProvider } from './context/ThemeProvider';
 import { ToastProvider } from './context/ToastContext';
 import { RootNavigator } from './navigation/RootNavigator';
 import { getAppRuntime, type AppRuntime } from './runtime/appRuntime';
+import { receiveInitialUrl } from './runtime/incomingLinks';
 import type { Services } from './services';
 
 export function App({ services }: { services: Services }): ReactElement | null {
   const [runtime, setRuntime] = useState<AppRuntime | null>(null);
   useEffect(() => {
-    getAppRuntime(services).then(setRuntime, services.crashReporter.reportError);
+    async function loadRuntime() {
+      const loadedRuntime = await getAppRuntime(services);
+      setRuntime(loadedRuntime);
+      await receiveInitialUrl(services, loadedRuntime.incomingLinkStore);
+    }
+    loadRuntime().catch(services.crashReporter.reportError);
   }, [services]);
 
   // The launch screen's background shows while local storage is read.

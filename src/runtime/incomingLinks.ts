@@ -8,13 +8,18 @@ export interface IncomingLinkState {
 
 export function watchIncomingLinks(services: Services): StoreApi<IncomingLinkState> {
   const store = createStore<IncomingLinkState>(() => ({ pendingUrl: null }));
-  function receiveUrl(pendingUrl: string | null) {
-    if (pendingUrl) {
-      store.setState({ pendingUrl });
-    }
-  }
-  services.links.getInitialUrl().then(receiveUrl, services.crashReporter.reportError);
-  services.links.onUrl(receiveUrl);
-  services.push.onMessage(message => receiveUrl(message.url));
+  services.links.onUrl(url => store.setState({ pendingUrl: url }));
+  services.push.onMessage(message => store.setState({ pendingUrl: message.url }));
   return store;
+}
+
+/** Call on every mount: Android can open a link in a new activity of a running process. */
+export async function receiveInitialUrl(
+  services: Services,
+  store: StoreApi<IncomingLinkState>,
+): Promise<void> {
+  const pendingUrl = await services.links.getInitialUrl();
+  if (pendingUrl) {
+    store.setState({ pendingUrl });
+  }
 }
