@@ -3,6 +3,7 @@ import { splitWords } from './searchKeys.js';
 
 const MAX_QUALIFIER_WORD_COUNT = 4;
 const HOUSE_NUMBER_PATTERN = /^\d+[a-z]?$/;
+const FLAT_PREFIX_PATTERN = /^\s*(flat|apartment|apt) \w{1,4}\b[\s,]*/i;
 const COUNTRY_SUFFIX_PATTERN = /[\s,]+(uk|gb|united kingdom)\W*$/i;
 /** A whole postcode anywhere in the text, or a partial one at its end. */
 const POSTCODE_PATTERNS = [
@@ -69,6 +70,7 @@ export function parseQuery(text: string): ParsedQuery {
     text.normalize('NFKC').replace(COUNTRY_SUFFIX_PATTERN, ''),
   );
   const parts = remainder
+    .replace(FLAT_PREFIX_PATTERN, '')
     // The comma in "12, Stow Hill" separates nothing.
     .replace(/^\s*(\d+[a-z]?)\s*,/i, '$1 ')
     .split(',')

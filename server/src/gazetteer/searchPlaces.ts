@@ -10,7 +10,12 @@ import { searchTowns } from './towns.js';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_QUALIFIER_MATCH_COUNT = 3;
-const QUALIFIER_RADIUS_M = 10_000;
+const POSTCODE_RADIUS_M = 10_000;
+
+/** About 2.5 km for a village, 10 km for a city and 30 km for London. */
+function estimateRadiusM({ population }: PlaceMatch): number {
+  return Math.max(2500, 150 * Math.cbrt(population));
+}
 
 async function searchName(database: Database, words: string[], near: Coordinate | null) {
   const keys = listQueryKeys(words);
@@ -32,7 +37,7 @@ async function searchQualifiedName(
   const localities = (await searchName(database, qualifierWords, near)).filter(isLocality);
   for (const locality of rankMatches(localities, near, MAX_QUALIFIER_MATCH_COUNT)) {
     const matches = (await searchName(database, nameWords, locality)).filter(
-      match => measureDistanceM(match, locality) <= QUALIFIER_RADIUS_M,
+      match => measureDistanceM(match, locality) <= estimateRadiusM(locality),
     );
     if (matches.length > 0) return rankMatches(matches, locality, MAX_RESULT_COUNT);
   }
@@ -65,7 +70,7 @@ export async function searchPlaces(
   if (!postcodePlace) return searchReadings(database, readings, near);
 
   const matches = (await searchReadings(database, readings, postcodePlace)).filter(
-    match => measureDistanceM(match, postcodePlace) <= QUALIFIER_RADIUS_M,
+    match => measureDistanceM(match, postcodePlace) <= POSTCODE_RADIUS_M,
   );
   // A postcode is more precise than the town or suburb that was typed with it.
   return [

@@ -19,7 +19,7 @@ export const routeSchema = routeSummarySchema
     ...encodedTrackSchema.shape,
     isPartlyHidden: z.boolean(),
     elevationGainM: z.int().nullable(),
-    accessibility: accessibilityReportSchema.nullable(),
+    accessibility: z.union([accessibilityReportSchema, z.null()]),
     tagCounts: z.record(z.string(), z.int()).meta({ description: 'Review count by ReviewTag.' }),
     photoUrls: z.array(z.string()).meta({ description: 'The owner’s photos.' }),
     photoIds: z.array(idSchema).optional().meta({ description: 'For the owner only.' }),
