@@ -3,6 +3,7 @@ export type Units = 'km' | 'mi';
 export const METRES_PER_UNIT: Record<Units, number> = { km: 1000, mi: 1609.344 };
 
 const METRES_PER_FOOT = 0.3048;
+const METRES_PER_YARD = 0.9144;
 const BUGGY_SPEED_M_PER_S = 1.1;
 const MIN_PACE_DISTANCE_M = 100;
 
@@ -14,6 +15,15 @@ export function formatDistanceValue(distanceM: number, units: Units, decimalCoun
 /** "1.2 km" */
 export function formatDistance(distanceM: number, units: Units, decimalCount = 1): string {
   return `${formatDistanceValue(distanceM, units, decimalCount)} ${units}`;
+}
+
+/** "120 m" or "130 yd", in tens, and as formatDistance from 1,000 of them. */
+export function formatShortDistance(distanceM: number, units: Units): string {
+  const value = units === 'km' ? distanceM : distanceM / METRES_PER_YARD;
+  const roundedValue = Math.max(10, Math.round(value / 10) * 10);
+  return roundedValue < 1000
+    ? `${roundedValue} ${units === 'km' ? 'm' : 'yd'}`
+    : formatDistance(distanceM, units);
 }
 
 /** "28 m" or "92 ft" */

@@ -1,9 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { useUnits } from '../../context/UserScopeContext';
+import type { FollowedRoute } from '../../hooks/recording/useFollowedRoute';
 import type { LocationIssue } from '../../recording/locationIssue';
+import { formatDistance, formatEstimatedTime } from '../../utils/formatMeasurements';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { FloatingCard } from './FloatingCard';
+import { RouteHeading } from './RouteHeading';
 import { useLocationRemedy } from './useLocationRemedy';
 import { useRecordingActions } from './useRecordingActions';
 
@@ -14,14 +18,14 @@ const READY_TEXT = {
 
 interface StartCardProps {
   locationIssue: LocationIssue | null;
-  routeId: string | null;
-  /** Replaces the invitation to walk. */
-  routeSummary: ReactNode;
+  followedRoute: FollowedRoute | null;
 }
 
-export function StartCard({ locationIssue, routeId, routeSummary }: StartCardProps): ReactElement {
+export function StartCard({ locationIssue, followedRoute }: StartCardProps): ReactElement {
+  const units = useUnits();
+  const route = followedRoute?.route;
   const { startWalk } = useRecordingActions();
-  const start = useMutation({ mutationFn: () => startWalk(routeId) });
+  const start = useMutation({ mutationFn: () => startWalk(followedRoute?.id ?? null) });
   const remedy = useLocationRemedy(locationIssue);
   const { title, message } = remedy ?? READY_TEXT;
 
@@ -38,8 +42,13 @@ export function StartCard({ locationIssue, routeId, routeSummary }: StartCardPro
   );
   return (
     <FloatingCard controls={button}>
-      {routeSummary && !remedy ? (
-        routeSummary
+      {followedRoute && !remedy ? (
+        <RouteHeading followedRoute={followedRoute}>
+          <Text variant="small" color="textMuted">
+            {route &&
+              `${formatDistance(route.distanceM, units)} · ${formatEstimatedTime(route.distanceM)} at buggy pace`}
+          </Text>
+        </RouteHeading>
       ) : (
         <>
           <Text variant="heading" role="heading" isCentered>

@@ -1,33 +1,47 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccessibilityMarkers } from '../../components/accessibility/useAccessibilityMarkers';
 import { IconButton } from '../../components/common/IconButton';
 import { Column } from '../../components/common/Stack';
 import { FloatingCard } from '../../components/record/FloatingCard';
 import { LiveMap } from '../../components/record/LiveMap';
 import { RecordingNotice } from '../../components/record/RecordingNotice';
+import { RouteGuidance } from '../../components/record/RouteGuidance';
 import { StartCard } from '../../components/record/StartCard';
 import { StatusPills } from '../../components/record/StatusPills';
 import { WalkControls } from '../../components/record/WalkControls';
 import { WalkFigures } from '../../components/record/WalkFigures';
+import { useFollowedRoute } from '../../hooks/recording/useFollowedRoute';
+import { useMapFollowing } from '../../hooks/recording/useMapFollowing';
 import { useRecorderState } from '../../hooks/recording/useRecorder';
 import { useRecordingPermissions } from '../../hooks/recording/useRecordingPermissions';
 import type { TabParameters } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
 
+type RecordScreenProps = BottomTabScreenProps<TabParameters, 'Record'>;
+
 /** Renders on a user's action. Only the map and the figures inside it render on a fix. */
-export function RecordScreen(_props: BottomTabScreenProps<TabParameters, 'Record'>): ReactElement {
+export function RecordScreen({ route, navigation }: RecordScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const status = useRecorderState(state => state.status);
   const permissions = useRecordingPermissions();
-  const [isFollowing, setIsFollowing] = useState(true);
+  const clearRouteId = useCallback(
+    () => navigation.setParams({ routeId: undefined }),
+    [navigation],
+  );
+  const followedRoute = useFollowedRoute(route.params?.routeId, clearRouteId);
+  const markers = useAccessibilityMarkers(followedRoute?.route?.accessibility);
+  const [isFollowing, setIsFollowing] = useMapFollowing(status, followedRoute?.id);
   const [headerHeight, setHeaderHeight] = useState(0);
   const [cardHeight, setCardHeight] = useState(0);
 
   return (
     <View style={styles.screen}>
       <LiveMap
+        guideTrack={followedRoute?.track}
+        markers={markers}
         isFollowing={isFollowing}
         onUserMove={() => setIsFollowing(false)}
         padding={{ top: headerHeight, bottom: cardHeight }}
@@ -55,11 +69,11 @@ export function RecordScreen(_props: BottomTabScreenProps<TabParameters, 'Record
         {status === 'idle' ? (
           <StartCard
             locationIssue={permissions?.locationIssue ?? null}
-            routeId={null}
-            routeSummary={null}
+            followedRoute={followedRoute}
           />
         ) : (
           <FloatingCard controls={<WalkControls />}>
+            {followedRoute && <RouteGuidance followedRoute={followedRoute} />}
             <WalkFigures />
           </FloatingCard>
         )}
