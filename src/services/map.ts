@@ -92,7 +92,8 @@ export const RENDERER_SETTINGS = {
   minZoom: 4,
   maxZoom: 18.5,
   cameraDurationMs: 500,
-  pressRadius: 22,
+  /** Added to a pin's own radius, it makes a touch target of more than 44 points. */
+  pressRadius: 6,
 };
 
 /** The GeoJSON source options of a clustered overlay. */

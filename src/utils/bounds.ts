@@ -7,3 +7,7 @@ export function expandBounds([west, south, east, north]: Bounds, marginM: number
   const lngMargin = latMargin / Math.cos((((south + north) / 2) * Math.PI) / 180);
   return [west - lngMargin, south - latMargin, east + lngMargin, north + latMargin];
 }
+
+export function containsBounds(outer: Bounds, [west, south, east, north]: Bounds): boolean {
+  return west >= outer[0] && south >= outer[1] && east <= outer[2] && north <= outer[3];
+}

@@ -21,10 +21,6 @@ export function importRegion(database: Database, region: RegionImport): Promise<
   const { name, dataDate, features, bounds, onProgress } = region;
   return database.transaction().execute(async transaction => {
     await stageFeatures(transaction, features, count => onProgress?.(`Read ${count} features`));
-    const staged = await sql`SELECT FROM staged_features LIMIT 1`.execute(transaction);
-    if (staged.rows.length === 0) {
-      throw new Error(`Region "${name}" has no map features`);
-    }
 
     onProgress?.('Computing coverage');
     await transaction.deleteFrom('mapRegions').where('name', '=', name).execute();
@@ -35,7 +31,9 @@ export function importRegion(database: Database, region: RegionImport): Promise<
       .executeTakeFirstOrThrow();
 
     onProgress?.('Storing features');
-    await insertClippedFeatures(transaction, id);
+    if ((await insertClippedFeatures(transaction, id)) === 0) {
+      throw new Error(`Region "${name}" has no map features within its bounds`);
+    }
     await insertBackdrop(transaction, id);
     await sql`ANALYZE map_features`.execute(transaction);
 

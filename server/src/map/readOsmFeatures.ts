@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
-import { createInterface } from 'node:readline';
+import { pipeline, PassThrough } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import splitLines from 'split2';
 import { z } from 'zod';
 
 const RECORD_SEPARATOR = '\u001e';
@@ -32,15 +33,12 @@ function parseLine(line: string, location: string): OsmFeature {
 
 /** Streams a GeoJSON text sequence. A `filePath` that ends in ".gz" is decompressed. */
 export async function* readOsmFeatures(filePath: string): AsyncGenerator<OsmFeature> {
-  const file = createReadStream(filePath);
-  const input = filePath.endsWith('.gz') ? file.compose(createGunzip()) : file;
+  const decompress = filePath.endsWith('.gz') ? createGunzip() : new PassThrough();
+  // An error at any stage destroys the last stream, so the loop throws it.
+  const lines = pipeline(createReadStream(filePath), decompress, splitLines(), () => {});
   let lineNumber = 0;
-  try {
-    for await (const line of createInterface({ input })) {
-      lineNumber += 1;
-      yield parseLine(line, `Line ${lineNumber} of ${filePath}`);
-    }
-  } finally {
-    file.destroy();
+  for await (const line of lines) {
+    lineNumber += 1;
+    yield parseLine(line, `Line ${lineNumber} of ${filePath}`);
   }
 }

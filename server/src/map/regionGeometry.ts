@@ -31,19 +31,19 @@ export function selectCoverage(bounds?: Bounds): RawBuilder<unknown> {
       SELECT ST_Collect(center) AS centers, count(*)::float8 / max(count(*)) OVER () AS share
       FROM clustered_cells GROUP BY cluster_id
     )
-    SELECT ST_Multi(ST_Union(ST_Buffer(
+    SELECT ST_Multi(coalesce(ST_Union(ST_Buffer(
       ST_ConcaveHull(centers, 0.2), ${CELL_SIZE_DEGREES}::float8, 'quad_segs=4'
-    )))
+    )), 'SRID=4326;POLYGON EMPTY'))
     FROM clusters WHERE share >= ${MIN_CLUSTER_SHARE}
   )`;
 }
 
-/** Copies staged_features into map_features, cut off at the region's edge. */
+/** Copies staged_features into map_features, cut off at the region's edge. Returns the row count. */
 export async function insertClippedFeatures(
   transaction: Database,
   regionId: number,
-): Promise<void> {
-  await sql`
+): Promise<number> {
+  const { numAffectedRows } = await sql`
     WITH region AS MATERIALIZED (SELECT coverage FROM map_regions WHERE id = ${regionId})
     INSERT INTO map_features (region_id, layer, kind, style_class, name, min_zoom, tags, geometry)
     SELECT ${regionId}, layer, kind, style_class, name, min_zoom, tags, part.geom
@@ -53,6 +53,7 @@ export async function insertClippedFeatures(
     ) AS part
     WHERE layer <> 'coastline' AND ST_Dimension(part.geom) = ST_Dimension(geometry)
       AND NOT ST_IsEmpty(part.geom)`.execute(transaction);
+  return Number(numAffectedRows);
 }
 
 /**
@@ -64,11 +65,19 @@ export async function insertBackdrop(transaction: Database, regionId: number): P
   await sql`
     WITH region AS MATERIALIZED (SELECT coverage FROM map_regions WHERE id = ${regionId}),
     coastlines AS MATERIALIZED (SELECT geometry FROM staged_features WHERE layer = 'coastline'),
+    -- A coastline that ends inside the coverage is continued across the nearest edge.
+    dividers AS (
+      SELECT geometry FROM coastlines
+      UNION ALL
+      SELECT ST_ShortestLine(line_end.geom, ST_Boundary(ST_Buffer(coverage, 1e-5)))
+      FROM region, ST_Dump((SELECT ST_Boundary(ST_Collect(geometry)) FROM coastlines)) AS line_end
+      WHERE ST_Intersects(coverage, line_end.geom)
+    ),
     faces AS MATERIALIZED (
       SELECT face.path, face.geom
       FROM region, ST_Dump((
         SELECT ST_Polygonize(lines) FROM (
-          SELECT ST_Union(ST_Boundary(coverage), (SELECT ST_Union(geometry) FROM coastlines))
+          SELECT ST_Union(ST_Boundary(coverage), (SELECT ST_Union(geometry) FROM dividers))
         ) AS noded (lines)
       )) AS face
       WHERE ST_Covers(coverage, ST_PointOnSurface(face.geom))

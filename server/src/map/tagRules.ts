@@ -19,7 +19,7 @@ export const WAY_RULES = mapEachKey<DrawingRule>([
 
 /** By `place` value. */
 export const PLACE_MIN_ZOOMS = mapEachKey([
-  ['city town', 9],
+  ['city town', 10],
   ['village suburb', 11],
   ['hamlet quarter', 13],
   ['neighbourhood', 14],

@@ -63,7 +63,7 @@ export function PinMap(props: PinMapProps): ReactElement {
       return;
     }
     // Routes often share a start, so repeated presses cycle through the pins under the finger.
-    const ids = [...new Set(hits.filter(hit => hit.count === 1).map(hit => String(hit.id)))];
+    const ids = [...new Set(hits.filter(hit => hit.count === 1).map(hit => String(hit.id)))].sort();
     props.onSelect(ids[(ids.indexOf(selectedId ?? '') + 1) % ids.length] ?? null);
   }
 

@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useStableValue } from '../../hooks/useStableValue';
 import type { CameraTarget } from '../../services/map';
 import type { MapIconName } from '../../styles/map/mapAssets';
@@ -44,6 +44,7 @@ export interface TrackMapProps extends CommonMapProps {
 export function TrackMap(props: TrackMapProps): ReactElement {
   const { track, guideTrack = EMPTY_TRACK, isLive = false, markers = [], position } = props;
   const { hasStartMarker = true, isInteractive = true, label = 'Map of the walk' } = props;
+  const [hasUserMoved, setHasUserMoved] = useState(false);
   const liveParts = splitLiveTrack(isLive ? track : EMPTY_TRACK);
   const history = useStableValue(liveParts.history, liveParts.historyKey);
   const tail = useStableValue(liveParts.tail);
@@ -67,18 +68,21 @@ export function TrackMap(props: TrackMapProps): ReactElement {
 
   return (
     <MapSurface
-      target={useTrackTarget(props)}
+      target={useTrackTarget(props, hasUserMoved)}
       overlays={overlays}
       isInteractive={isInteractive}
       padding={props.padding}
       label={label}
       style={props.style}
-      onUserMove={props.onUserMove}
+      onUserMove={() => {
+        setHasUserMoved(true);
+        props.onUserMove?.();
+      }}
     />
   );
 }
 
-function useTrackTarget(props: TrackMapProps): CameraTarget | null {
+function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarget | null {
   const { track, guideTrack = EMPTY_TRACK, isLive, position, isFollowing, focus } = props;
   const staticTrack = isLive ? EMPTY_TRACK : track;
   const bounds = useMemo(
@@ -94,7 +98,7 @@ function useTrackTarget(props: TrackMapProps): CameraTarget | null {
       return { center: { lat: position.lat, lng: position.lng }, zoom: STREET_ZOOM };
     }
     // Leaving follow mode leaves the camera with the user.
-    if (position && isLive) {
+    if (position && (isLive || hasUserMoved)) {
       return null;
     }
     if (bounds) {

@@ -1,5 +1,5 @@
 import type { MapPadding } from '../../services/map';
-import type { Coordinate, Track } from '../../utils/geometry';
+import type { Bounds, Coordinate, Track } from '../../utils/geometry';
 import { projectToWorld, unprojectFromWorld, type WorldPoint } from '../../utils/mercator';
 import { getFramingBounds } from './camera';
 
@@ -14,6 +14,7 @@ export interface ThumbnailSize {
 export interface ThumbnailLayout extends ThumbnailSize {
   center: Coordinate;
   zoom: number;
+  bounds: Bounds;
   /** SVG path data, in the same projection as a snapshot taken at `center` and `zoom`. */
   pathData: string;
   start: WorldPoint;
@@ -51,7 +52,11 @@ export function layOutThumbnail(
     const points = segment.map(projectToView).map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`);
     return `M${points.join('L')}`;
   });
+  const [halfWidth, halfHeight] = [width / scale / 2, height / scale / 2];
+  const southWest = unprojectFromWorld({ x: center.x - halfWidth, y: center.y + halfHeight });
+  const northEast = unprojectFromWorld({ x: center.x + halfWidth, y: center.y - halfHeight });
   return {
+    bounds: [southWest.lng, southWest.lat, northEast.lng, northEast.lat],
     width,
     height,
     center: unprojectFromWorld(center),

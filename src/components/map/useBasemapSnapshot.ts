@@ -1,8 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useStableValue } from '../../hooks/useStableValue';
 import { createBasemapStyle } from '../../styles/map/basemapStyle';
+import { REGION_TILES } from '../../styles/map/mapAssets';
 import { useTheme } from '../../styles/theme';
+import { containsBounds } from '../../utils/bounds';
 import { getSnapshotCache } from './snapshotCache';
 import type { ThumbnailLayout } from './thumbnailLayout';
 
@@ -13,13 +16,16 @@ export function useBasemapSnapshot(layout: ThumbnailLayout): string | undefined 
   const { center, zoom, width, height } = layout;
   const view = useStableValue({ center, zoom, width, height });
   const key = JSON.stringify([colorScheme, view]);
+  const isBundled = containsBounds(REGION_TILES.bounds, layout.bounds);
+  // A snapshot that failed is tried again when the connection returns.
+  const connectionStatus = useConnectionStatus();
   const cache = getSnapshotCache(map);
   const [result, setResult] = useState<{ key: string; uri?: string }>();
 
   useEffect(() => {
     const controller = new AbortController();
     // One unreachable server tile fails a snapshot, so the bundled tiles alone are the fallback.
-    const requests = [apiUrl, null].map(tileApiUrl => ({
+    const requests = (isBundled ? [null] : [apiUrl, null]).map(tileApiUrl => ({
       ...view,
       mapStyle: createBasemapStyle({
         colors,
@@ -34,7 +40,7 @@ export function useBasemapSnapshot(layout: ThumbnailLayout): string | undefined 
       }
     });
     return () => controller.abort();
-  }, [apiUrl, map, cache, colors, key, view]);
+  }, [apiUrl, map, cache, colors, key, view, isBundled, connectionStatus]);
 
   // A recycled list row must not show its previous track's basemap.
   return result?.key === key ? result.uri : cache.getCachedUri(key);

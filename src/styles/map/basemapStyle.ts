@@ -2,7 +2,7 @@ import type { SourceSpecification, StyleSpecification } from '@maplibre/maplibre
 import type { Palette } from '../palettes';
 import { scaleByZoom } from './expressions';
 import { createGroundLayers, getLandLayerId } from './groundLayers';
-import { createLabelLayers, createPlaceLayer } from './labelLayers';
+import { createLabelLayers, createPlaceLayer, DETAIL_LABEL_MIN_ZOOM } from './labelLayers';
 import { OVERVIEW_TILES, REGION_TILES } from './mapAssets';
 
 const TILE_PATH = '{z}/{x}/{y}.pbf';
@@ -31,6 +31,7 @@ export function createBasemapStyle(options: BasemapOptions): StyleSpecification 
     }),
     region: { type: 'vector', tiles: [`${assetUrl}/region/${TILE_PATH}`], ...REGION_TILES },
   };
+  const overviewLabels = createPlaceLayer('overview', colors);
   return {
     version: 8,
     glyphs: `${assetUrl}/glyphs/{fontstack}/{range}.pbf`,
@@ -56,11 +57,15 @@ export function createBasemapStyle(options: BasemapOptions): StyleSpecification 
           'fill-opacity': scaleByZoom({ 10: 1, 13: 0.45, 15: 0.2 }),
         },
       },
-      ...(hasLabels ? [createPlaceLayer('overview', colors)] : []),
+      ...(hasLabels ? [{ ...overviewLabels, minzoom: DETAIL_LABEL_MIN_ZOOM }] : []),
       ...Object.keys(detailSources).flatMap(source => [
         ...createGroundLayers(source, colors),
         ...(hasLabels ? createLabelLayers(source, colors) : []),
       ]),
+      // At low zooms a name is wider than its town, and a region's land would cover part of it.
+      ...(hasLabels
+        ? [{ ...overviewLabels, id: 'overview-top-label', maxzoom: DETAIL_LABEL_MIN_ZOOM }]
+        : []),
     ],
   };
 }

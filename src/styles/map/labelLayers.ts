@@ -7,6 +7,9 @@ import type { Palette } from '../palettes';
 import { matchClass, scaleByZoom } from './expressions';
 import { MAP_FONT, type MapIconName } from './mapAssets';
 
+/** Below this zoom, the overview names every settlement. */
+export const DETAIL_LABEL_MIN_ZOOM = 11;
+
 interface FacilityStyle {
   className: string;
   icon: MapIconName;
@@ -113,6 +116,6 @@ export function createLabelLayers(source: string, colors: Palette): LayerSpecifi
       },
       paint: { ...createTextPaint(colors.mapParkLabel, colors), 'text-halo-color': colors.mapPark },
     },
-    createPlaceLayer(source, colors),
+    { ...createPlaceLayer(source, colors), minzoom: DETAIL_LABEL_MIN_ZOOM },
   ];
 }
