@@ -1,7 +1,7 @@
 CREATE TABLE route_accessibility (
   route_id uuid PRIMARY KEY REFERENCES routes ON DELETE CASCADE,
   version integer NOT NULL,
-  -- Null when no imported region covers any of the route.
+  -- Null when no imported region covers any of the route, or it is too long to analyse.
   report jsonb,
   -- The track's bounding box and the regions that overlapped it. A re-imported region has a new id,
   -- so comparing these with map_regions finds every report that is out of date.

@@ -66,12 +66,10 @@ export function analyzeRouteAccessibility(
   }
 
   return {
-    obstacles: segmentIntervals
-      .flatMap(findObstacles)
-      .map(({ point, ...obstacle }) => ({
-        ...obstacle,
-        ...locatePoint(point, obstacle.distanceM),
-      })),
+    obstacles: segmentIntervals.flatMap(findObstacles).map(({ point, ...obstacle }) => ({
+      ...obstacle,
+      ...locatePoint(point, obstacle.distanceM),
+    })),
     facilities: findFacilities(map.features, segmentSamples.flat(), projection).map(
       ({ kind, name, point, distanceM }) => ({ kind, name, ...locatePoint(point, distanceM) }),
     ),

@@ -10,6 +10,8 @@ import { METRES_PER_DEGREE } from './plane.js';
 
 /** The index is searched with one box for each piece of this many vertices. */
 const PIECE_VERTEX_COUNT = 32;
+/** Splitting long edges keeps those boxes small for a sparse track. */
+const MAX_EDGE_DEGREES = 0.0005;
 
 export interface OverlappingRegion {
   id: number;
@@ -49,7 +51,9 @@ export async function loadMapExtract(
       'geometry', ST_AsGeoJSON(part.geom, 7, 0)::json)::text AS feature
     FROM (
       SELECT DISTINCT ON (id) nearby.*
-      FROM ST_Subdivide(${toGeometry(track)}, ${PIECE_VERTEX_COUNT}) AS piece, LATERAL (
+      FROM ST_Subdivide(
+        ST_Segmentize(${toGeometry(track)}, ${MAX_EDGE_DEGREES}), ${PIECE_VERTEX_COUNT}
+      ) AS piece, LATERAL (
         SELECT id, layer, kind, name, tags, geometry FROM map_features
         WHERE geometry && ST_Expand(piece, ${lngMargin}, ${latMargin})
           AND layer = ANY (${ANALYZED_LAYERS})

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/connection.js';
-import { decodeTrack, type Track } from '../geometry/track.js';
+import { decodeTrack, measureTrackM, type Track } from '../geometry/track.js';
+import { limits } from '../limits.js';
 import { analyzeRouteAccessibility } from './analyzeRouteAccessibility.js';
 import { listOverlappingRegions, loadMapExtract, toGeometry } from './loadMapExtract.js';
 import type { ObstacleKind } from './mapTags.js';
@@ -9,12 +10,19 @@ import type { AccessibilityReport } from './schemas.js';
 /** Increase it when the report's format or the analysis changes; older reports are recomputed. */
 const REPORT_VERSION = 1;
 
-/** `report` is null when no imported region covers any of `visibleTrack`. */
+const MAX_SEGMENT_COUNT = 500;
+
+/** The analysis runs on the event loop, and its cost grows with the area around the track. */
+function isAnalyzable(track: Track): boolean {
+  return track.length <= MAX_SEGMENT_COUNT && measureTrackM(track) <= limits.analyzedRouteM.max;
+}
+
+/** `report` is null when no imported region covers any of `visibleTrack`, or it is too long. */
 export async function computeAccessibilityReport(database: Database, visibleTrack: Track) {
   const regions = await listOverlappingRegions(database, visibleTrack);
   const regionIds = regions.map(({ id }) => id);
   const [mapDate] = regions.map(({ dataDate }) => dataDate).sort();
-  if (!mapDate) return { report: null, regionIds };
+  if (!mapDate || !isAnalyzable(visibleTrack)) return { report: null, regionIds };
 
   const map = await loadMapExtract(database, visibleTrack, regions);
   const analysis = analyzeRouteAccessibility(visibleTrack, map);

@@ -171,6 +171,11 @@ describe('unchecked length', () => {
     expect(await analyzeTrack(buildPathWithSteps(), [buildNorthSegment(0, 5000, 6000)])).toBeNull();
   });
 
+  test('gives no report for a track above 50 km', async () => {
+    const track = [buildNorthSegment(0, 0, 50_100)];
+    expect(await analyzeTrack(buildPathWithSteps(), track)).toBeNull();
+  });
+
   test('accepts a segment with a single point', async () => {
     const track = [buildNorthSegment(0, 0), buildNorthSegment(0, 250, 400)];
     expect((await analyzeTrack(buildPathWithSteps(), track)).checkedM).toBe(150);

@@ -5,14 +5,13 @@ import { useCurrentUser, useUnits } from '../../context/UserScopeContext';
 import type { ColorName } from '../../styles/palettes';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
-import { formatDistance } from '../../utils/formatMeasurements';
 import { Icon, type IconName } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { ConflictBanner } from './ConflictBanner';
-import { describeFinding, listUncheckedNotes } from './describeReport';
+import { describeFinding, describeMissingReport, listUncheckedNotes } from './describeReport';
 import { FacilityList } from './FacilityList';
 import { ObstacleList } from './ObstacleList';
 import { SurfaceBar } from './SurfaceBar';
@@ -62,7 +61,6 @@ export function BuggyCheckSection({ route }: { route: Schemas['Route'] }): React
   const report = route.accessibility;
 
   if (!report) {
-    const note = `All ${formatDistance(route.distanceM, units)} is outside our detailed maps. Reviews may mention steps or stiles.`;
     return (
       <Section title="Buggy check">
         <Panel>
@@ -70,7 +68,7 @@ export function BuggyCheckSection({ route }: { route: Schemas['Route'] }): React
             icon="map-marker-question-outline"
             color="text"
             title="Not checked"
-            notes={[note]}
+            notes={[describeMissingReport(route, units)]}
           />
         </Panel>
       </Section>

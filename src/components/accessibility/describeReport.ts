@@ -1,3 +1,4 @@
+import { limits } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
 import { formatDistance, type Units } from '../../utils/formatMeasurements';
 
@@ -51,6 +52,13 @@ export function listUncheckedNotes(route: CheckedRoute, report: Report, units: U
   return parts
     .filter(([lengthM]) => lengthM >= MIN_UNCHECKED_M)
     .map(([lengthM, reason]) => `${formatLength(lengthM, units)} not checked: ${reason}`);
+}
+
+/** Why a route has no report. */
+export function describeMissingReport({ distanceM }: CheckedRoute, units: Units): string {
+  const reason =
+    distanceM > limits.analyzedRouteM.max ? 'too long to check' : 'outside our detailed maps';
+  return `This ${formatDistance(distanceM, units)} route is ${reason}. Reviews may mention steps or stiles.`;
 }
 
 /** Never speaks for the whole route unless all of it was checked. */
