@@ -19,6 +19,7 @@ import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import type { ConnectionState } from './connection';
 import { loadOnboardingStore, type OnboardingState } from './onboarding';
+import { loadRouteFilterStore, type RouteFilters } from './routeFilters';
 import { loadSearchOrigin, type SearchOrigin } from './searchOrigin';
 
 /** What belongs to one signed-in user and lives outside React. The next user sees none of it. */
@@ -36,6 +37,7 @@ export interface UserScope {
   recorder: Recorder;
   uploadQueue: UserUploadQueue;
   onboardingStore: StoreApi<OnboardingState>;
+  routeFilterStore: StoreApi<RouteFilters>;
   searchOrigin: SearchOrigin;
   /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
   dispose(): Promise<void>;
@@ -90,6 +92,8 @@ export async function createUserScope(
 
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 
+  const routeFilterStore = await loadRouteFilterStore(storage);
+
   const searchOrigin = await loadSearchOrigin(storage, services.permissions, locationWatcher);
   cleanups.push(searchOrigin.dispose);
 
@@ -105,6 +109,7 @@ export async function createUserScope(
     recorder,
     uploadQueue,
     onboardingStore,
+    routeFilterStore,
     searchOrigin,
     async dispose() {
       await Promise.all(cleanups.map(runCleanup => runCleanup()));

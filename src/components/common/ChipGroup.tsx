@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { toggleItem } from '../../utils/toggleItem';
 import { Chip } from './Chip';
 import type { IconName } from './Icon';
 import { Row } from './Stack';
@@ -45,10 +46,6 @@ export function MultipleChoiceChips<Value extends string>({
   value,
   onChange,
 }: ChipGroupProps<Value, readonly Value[]> & { onChange(value: Value[]): void }): ReactElement {
-  const toggleValue = (toggled: Value) =>
-    onChange(
-      value.includes(toggled) ? value.filter(item => item !== toggled) : [...value, toggled],
-    );
   return (
     <Row isWrapping role="group" aria-label={label} style={styles.group}>
       {options.map(option => (
@@ -57,7 +54,7 @@ export function MultipleChoiceChips<Value extends string>({
           label={option.label}
           icon={option.icon}
           isSelected={value.includes(option.value)}
-          onPress={() => toggleValue(option.value)}
+          onPress={() => onChange(toggleItem(value, option.value))}
         />
       ))}
     </Row>

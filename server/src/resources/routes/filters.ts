@@ -9,16 +9,7 @@ import {
   createQueryNumberSchema,
   queryBooleanSchema,
 } from '../../schemas/query.js';
-import type { ReviewTag } from '../reviews/schemas.js';
-
-const facilitySchema = z.enum(['playground', 'toilets', 'cafe']).meta({ id: 'FacilityFilter' });
-type Facility = z.infer<typeof facilitySchema>;
-
-const FACILITY_TAGS: Record<Facility, ReviewTag> = {
-  playground: 'playground nearby',
-  toilets: 'toilets',
-  cafe: 'café',
-};
+import { facilitySchema } from './summary.js';
 
 const distanceLimitSchema = createQueryNumberSchema(z.int().min(0).max(limits.walkDistanceM.max));
 
@@ -42,24 +33,17 @@ function matchesSearchText(searchText: string): RawBuilder<boolean> {
   return sql`${sql.join(conditions, sql` AND `)}`;
 }
 
-function hasFacility(facility: Facility, required: Facility[]): RawBuilder<boolean> {
-  return sql`(NOT ${required.includes(facility)}
-    OR ${sql.lit(facility)} = ANY (routes.mapped_facilities)
-    OR routes.tag_counts ? ${sql.lit(FACILITY_TAGS[facility])})`;
-}
-
 /** The SQL text is the same for every combination of filters, so that it can be prepared once. */
 function matchesAttributes(filters: RouteFilters): RawBuilder<boolean> {
   const { difficulty = [], surface = [], facilities = [] } = filters;
   const { minDistanceM = 0, maxDistanceM = limits.walkDistanceM.max } = filters;
-  const facilityConditions = facilitySchema.options.map(kind => hasFacility(kind, facilities));
   return sql`
     routes.shared_distance_m BETWEEN ${minDistanceM} AND ${maxDistanceM}
     AND routes.difficulty = ANY (${difficulty.length > 0 ? difficulty : difficultySchema.options})
     AND routes.surface = ANY (${surface.length > 0 ? surface : surfaceSchema.options})
     AND (routes.has_buggy_badge OR NOT ${filters.buggy ?? false})
     AND (routes.step_free OR NOT ${filters.stepFree ?? false})
-    AND ${sql.join(facilityConditions, sql` AND `)}`;
+    AND routes.facilities @> ${facilities}`;
 }
 
 /** The `routes` row is visible to the viewer and passes every filter. */

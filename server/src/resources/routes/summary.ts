@@ -10,6 +10,8 @@ import {
 } from '../../schemas/common.js';
 import { encodedTrackSchema } from '../../schemas/track.js';
 
+export const facilitySchema = z.enum(['playground', 'toilets', 'cafe']).meta({ id: 'Facility' });
+
 export const routeSummarySchema = z
   .object({
     id: idSchema,
@@ -23,6 +25,7 @@ export const routeSummarySchema = z
     buggyFriendly: z.boolean().meta({ description: 'As set by the owner.' }),
     hasBuggyBadge: z.boolean().meta({ description: 'Set by the owner, or tagged in 3 reviews.' }),
     stepFree: z.boolean(),
+    facilities: z.array(facilitySchema).meta({ description: 'From map data or review tags.' }),
     mappedObstacles: mappedObstaclesSchema,
     ratingAvg: z.number().meta({ description: '0 without reviews.' }),
     reviewCount: z.int(),
@@ -48,6 +51,7 @@ export function selectRouteSummary(viewerId: string): RawBuilder<RouteSummary> {
     'buggyFriendly', routes.buggy_friendly,
     'hasBuggyBadge', routes.has_buggy_badge,
     'stepFree', routes.step_free,
+    'facilities', routes.facilities,
     'mappedObstacles', routes.mapped_obstacles,
     'ratingAvg', routes.rating_avg,
     'reviewCount', routes.review_count,

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { limits } from '../../api/generated/limits';
+import { useUnits } from '../../context/UserScopeContext';
+import { formatDistance } from '../../utils/formatMeasurements';
+import { Banner } from '../common/Banner';
+import { ConnectionBanner } from '../common/ConnectionBanner';
+
+export const NO_ROUTES_MESSAGE = 'No routes match — clear filters or record your own.';
+
+interface SearchNoticesProps {
+  isRadiusExpanded: boolean;
+  /** Applies to each notice. */
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SearchNotices({ isRadiusExpanded, style }: SearchNoticesProps): ReactElement {
+  const units = useUnits();
+  const defaultRadius = formatDistance(limits.routeRadiusM.default, units, 0);
+  const expandedRadius = formatDistance(limits.routeRadiusM.expanded, units, 0);
+  return (
+    <>
+      <ConnectionBanner contentName="routes" style={style} />
+      {isRadiusExpanded && (
+        <Banner
+          tone="accent"
+          icon="map-marker-radius-outline"
+          message={`Nothing within ${defaultRadius}, so we looked up to ${expandedRadius} away.`}
+          style={style}
+        />
+      )}
+    </>
+  );
+}
