@@ -1,6 +1,7 @@
 import { createInMemoryAccounts } from './accounts';
 import { createInMemoryPlaces } from './places';
 import { createInMemoryCommunity } from './community';
+import { createInMemoryRoutes } from './routes';
 import { createInMemoryMedia, createInMemoryWalks } from './walks';
 
 /** Each resource holds its stored rows and its handlers. None repeats the server's rules. */
@@ -10,6 +11,7 @@ export function createInMemoryResources() {
     accounts,
     places: createInMemoryPlaces(),
     community: createInMemoryCommunity(accounts),
+    routes: createInMemoryRoutes(accounts),
     media: createInMemoryMedia(),
     walks: createInMemoryWalks(accounts.user.id),
   };

@@ -9,7 +9,12 @@ import { requireFound, type Handlers } from './handlerTypes';
 /** A straight 2 km route from the sample position. */
 export function buildRoute(overrides: Partial<Route> = {}): Route {
   const { lat, lng } = SAMPLE_POSITION;
-  const track = encodeTrack([[{ lat, lng }, { lat: lat + 0.018, lng }]]);
+  const track = encodeTrack([
+    [
+      { lat, lng },
+      { lat: lat + 0.018, lng },
+    ],
+  ]);
   return {
     ...track,
     id: randomUUID(),
@@ -66,9 +71,15 @@ export function createInMemoryRoutes(accounts: InMemoryAccounts) {
     'DELETE /routes/{id}': ({ path }) => void rows.delete(getRoute(path.id).id),
     'GET /routes/{id}/reviews': ({ path }) => {
       const { id, ownReview } = getRoute(path.id);
-      return { items: [...(ownReview ? [ownReview] : []), ...(reviews.get(id) ?? [])], nextCursor: null };
+      return {
+        items: [...(ownReview ? [ownReview] : []), ...(reviews.get(id) ?? [])],
+        nextCursor: null,
+      };
     },
-    'POST /routes/{id}/reviews': ({ path, body: { rating, text = '', tags = [], photoIds = [] } }) => {
+    'POST /routes/{id}/reviews': ({
+      path,
+      body: { rating, text = '', tags = [], photoIds = [] },
+    }) => {
       const { id, displayName, avatarUrl } = accounts.user;
       const ownReview = {
         id: randomUUID(),
@@ -84,7 +95,8 @@ export function createInMemoryRoutes(accounts: InMemoryAccounts) {
       updateRoute(path.id, { ownReview });
       return ownReview;
     },
-    'DELETE /routes/{id}/reviews/mine': ({ path }) => void updateRoute(path.id, { ownReview: null }),
+    'DELETE /routes/{id}/reviews/mine': ({ path }) =>
+      void updateRoute(path.id, { ownReview: null }),
     'GET /me/favourites': () => ({
       items: [...rows.values()].filter(route => route.isFavourite),
       nextCursor: null,

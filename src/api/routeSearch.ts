@@ -37,7 +37,11 @@ function toFilterParameters({ searchText, filters }: RouteCriteria) {
 export function useRouteSearch(origin: Coordinate | null, criteria: RouteCriteria): RouteSearch {
   const api = useApi();
   const queryClient = useQueryClient();
-  const parameters = origin && { lat: origin.lat, lng: origin.lng, ...toFilterParameters(criteria) };
+  const parameters = origin && {
+    lat: origin.lat,
+    lng: origin.lng,
+    ...toFilterParameters(criteria),
+  };
   const query = useInfiniteQuery({
     ...cursorPagination,
     ...(criteria.searchText !== '' && TRANSIENT_QUERY_OPTIONS),

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { RecordingIndicator } from '../components/record/RecordingIndicator';
 import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
 import { useRefusalToasts } from '../hooks/useUploads';
+import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { ProfileTabScreen } from '../screens/profile/ProfileTabScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
 import type { TabParameters } from './parameters';
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactElement {
   useRefusalToasts();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Record" component={RecordScreen} />
       <Tabs.Screen name="Profile" component={ProfileTabScreen} />
     </Tabs.Navigator>

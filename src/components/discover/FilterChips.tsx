@@ -36,8 +36,16 @@ export function FilterChips(): ReactElement {
   }
 
   const sheetChips = [
-    ['Distance', 'map-marker-distance', hasDistanceFilter(filters) ? formatDistanceRange(filters, units) : ''],
-    ['Difficulty', 'signal-cellular-2', joinLabels(selectOptions(DIFFICULTY_OPTIONS, filters.difficulty))],
+    [
+      'Distance',
+      'map-marker-distance',
+      hasDistanceFilter(filters) ? formatDistanceRange(filters, units) : '',
+    ],
+    [
+      'Difficulty',
+      'signal-cellular-2',
+      joinLabels(selectOptions(DIFFICULTY_OPTIONS, filters.difficulty)),
+    ],
     ['Surface', 'road-variant', joinLabels(selectOptions(SURFACE_OPTIONS, filters.surface))],
   ] as const;
 

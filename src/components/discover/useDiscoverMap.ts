@@ -58,7 +58,12 @@ export function useDiscoverMap(origin: Coordinate, search: DiscoverSearch): Disc
     () =>
       serverPins?.map(toMapPin) ??
       routes.map(route =>
-        toMapPin({ ...getRouteStart(route), id: route.id, count: 1, hasBuggyBadge: route.hasBuggyBadge }),
+        toMapPin({
+          ...getRouteStart(route),
+          id: route.id,
+          count: 1,
+          hasBuggyBadge: route.hasBuggyBadge,
+        }),
       ),
     [serverPins, routes],
   );

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { RouteSummary } from '../../api/routes';
 import { useUnits } from '../../context/UserScopeContext';
@@ -9,6 +9,7 @@ import { spacing, touchTarget } from '../../styles/tokens';
 import { formatDistance, formatEstimatedTime } from '../../utils/formatMeasurements';
 import type { Coordinate } from '../../utils/geometry';
 import { formatDistanceAway } from '../../utils/routes';
+import { ConflictBadge } from '../accessibility/ConflictBadge';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
@@ -29,7 +30,7 @@ interface RouteListItemProps {
   origin: Coordinate | null;
 }
 
-export const RouteListItem = memo(function RouteListItem({ route, origin }: RouteListItemProps) {
+export function RouteListItem({ route, origin }: RouteListItemProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
@@ -37,7 +38,11 @@ export const RouteListItem = memo(function RouteListItem({ route, origin }: Rout
   return (
     <View testID="route-list-item" style={styles.item}>
       <Touchable onPress={() => navigation.navigate('Route', { routeId: route.id })}>
-        <TrackThumbnail track={route.outline} padding={THUMBNAIL_PADDING} style={styles.thumbnail} />
+        <TrackThumbnail
+          track={route.outline}
+          padding={THUMBNAIL_PADDING}
+          style={styles.thumbnail}
+        />
         <Column gap="xs" style={styles.body}>
           <Row gap="md" style={styles.titleRow}>
             <Text variant="subheading" numberOfLines={2} style={styles.flexibleText}>
@@ -60,12 +65,13 @@ export const RouteListItem = memo(function RouteListItem({ route, origin }: Rout
         {/* Last in the tree, so that a screen reader starts with the name. */}
         <Row gap="xs" isWrapping style={styles.badges}>
           <AccessBadges route={route} tone="solid" />
+          <ConflictBadge route={route} />
         </Row>
       </Touchable>
       <FavouriteButton route={route} style={styles.favourite} />
     </View>
   );
-});
+}
 
 function FacilityIcons({ route }: { route: RouteSummary }): ReactElement | null {
   const options = selectOptions(FACILITY_OPTIONS, route.facilities);

@@ -6,6 +6,7 @@ import { getPanelStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { formatDistance } from '../../utils/formatMeasurements';
+import { ConflictBadge } from '../accessibility/ConflictBadge';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -41,6 +42,7 @@ export function RouteTile({ route, onPress, style }: RouteTileProps): ReactEleme
         </Row>
         <Row gap="xs" isWrapping>
           <AccessBadges route={route} />
+          <ConflictBadge route={route} />
         </Row>
       </Column>
     </Touchable>

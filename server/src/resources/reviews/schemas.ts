@@ -28,7 +28,7 @@ export const reviewSchema = z
   .object({
     id: idSchema,
     routeId: idSchema,
-    author: userSummarySchema.nullable().meta({ description: 'Null is “Former member”.' }),
+    author: userSummarySchema.or(z.null()).meta({ description: 'Null is “Former member”.' }),
     rating: z.int(),
     text: z.string(),
     tags: z.array(reviewTagSchema),

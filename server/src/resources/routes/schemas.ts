@@ -24,8 +24,8 @@ export const routeSchema = routeSummarySchema
     photoUrls: z.array(z.string()).meta({ description: 'The owner’s photos.' }),
     photoIds: z.array(idSchema).optional().meta({ description: 'For the owner only.' }),
     reviewPhotoUrls: z.array(z.string()).meta({ description: 'From the newest reviews.' }),
-    owner: userSummarySchema.nullable().meta({ description: 'Null is “Former member”.' }),
-    ownReview: reviewSchema.nullable(),
+    owner: userSummarySchema.or(z.null()).meta({ description: 'Null is “Former member”.' }),
+    ownReview: reviewSchema.or(z.null()),
     createdAt: timestampSchema,
   })
   .meta({ id: 'Route' });
