@@ -8,6 +8,7 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from '../context/UserScopeContext';
 import { cursorPagination } from './pagination';
+import { removePostsAndComments } from './postCache';
 import type { Schemas } from './types';
 
 export type BlockedUser = Schemas['BlockedUser'];
@@ -29,8 +30,11 @@ export function useBlockMutation(): UseMutationResult<undefined, Error, string> 
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: blockedId => api.post('/blocks', { body: { blockedId } }),
-    // Any query can hold the user's content.
-    onSuccess: () => void queryClient.invalidateQueries(),
+    onSuccess(_response, blockedId) {
+      removePostsAndComments(queryClient, blockedId);
+      // Any other query can hold the user's content too.
+      void queryClient.invalidateQueries();
+    },
   });
 }
 

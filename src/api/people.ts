@@ -9,14 +9,14 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useApi } from '../context/UserScopeContext';
-import { cursorPagination, updatePageItems } from './pagination';
+import { updateListedItems } from './listCache';
+import { cursorPagination } from './pagination';
 import type { Schemas } from './types';
 
 export type Person = Schemas['Person'];
 export type Profile = Schemas['Profile'];
 export type FollowRelation = 'followers' | 'following';
-export type PeopleQuery = UseInfiniteQueryResult<PersonPages>;
-type PersonPages = InfiniteData<Schemas['PersonPage']>;
+export type PeopleQuery = UseInfiniteQueryResult<InfiniteData<Schemas['PersonPage']>>;
 
 export const peopleKeys = {
   profiles: ['people', 'profile'],
@@ -67,9 +67,10 @@ export function writeFollow(queryClient: QueryClient, userId: string, isFollowed
       ? { ...profile, isFollowed, followerCount: profile.followerCount + (isFollowed ? 1 : -1) }
       : undefined,
   );
-  queryClient.setQueriesData<PersonPages>({ queryKey: peopleKeys.lists }, pages =>
-    updatePageItems(pages, (people: Person[]) =>
-      people.map(person => (person.id === userId ? { ...person, isFollowed } : person)),
-    ),
+  updateListedItems<Person>(
+    queryClient,
+    peopleKeys.lists,
+    person => person.id === userId,
+    person => ({ ...person, isFollowed }),
   );
 }

@@ -1,19 +1,21 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Coordinate } from '../utils/geometry';
-import { getPageItems, prependPageItem, updatePageItems } from './pagination';
+import { updateListedItems } from './listCache';
+import { getPageItems, prependPageItem } from './pagination';
 import type { Schemas } from './types';
 
 export type Post = Schemas['Post'];
 export type PostPages = InfiniteData<Schemas['PostPage']>;
 
 export const postKeys = {
-  all: ['posts'],
   lists: ['posts', 'list'],
   following: ['posts', 'list', 'following'],
   allNearby: ['posts', 'list', 'nearby'],
   nearby: (origin: Coordinate): QueryKey => ['posts', 'list', 'nearby', origin],
   byAuthor: (authorId: string): QueryKey => ['posts', 'list', 'author', authorId],
   detail: (postId: string): QueryKey => ['posts', 'detail', postId],
+  allComments: ['posts', 'comments'],
+  comments: (postId: string): QueryKey => ['posts', 'comments', postId],
 };
 
 export function findListedPost(queryClient: QueryClient, postId: string): Post | undefined {
@@ -23,31 +25,23 @@ export function findListedPost(queryClient: QueryClient, postId: string): Post |
     .find(post => post.id === postId);
 }
 
-/** Leaves other lists alone, since writing a list marks it as fresh. */
-function updateListsWithPost(
-  queryClient: QueryClient,
-  postId: string,
-  updatePosts: (posts: Post[]) => Post[],
-) {
-  queryClient.setQueriesData<PostPages>({ queryKey: postKeys.lists }, pages =>
-    getPageItems(pages).some(post => post.id === postId)
-      ? updatePageItems(pages, updatePosts)
-      : undefined,
-  );
-}
-
 export function updateListedPost(
   queryClient: QueryClient,
   postId: string,
-  updatePost: (post: Post) => Post,
+  updatePost: (post: Post) => Post | null,
 ): void {
-  updateListsWithPost(queryClient, postId, posts =>
-    posts.map(post => (post.id === postId ? updatePost(post) : post)),
-  );
+  updateListedItems<Post>(queryClient, postKeys.lists, post => post.id === postId, updatePost);
 }
 
 export function removeListedPost(queryClient: QueryClient, postId: string): void {
-  updateListsWithPost(queryClient, postId, posts => posts.filter(post => post.id !== postId));
+  updateListedPost(queryClient, postId, () => null);
+}
+
+export function removePostsAndComments(queryClient: QueryClient, authorId: string): void {
+  const isByAuthor = (item: { authorId: string }) => item.authorId === authorId;
+  for (const queryKey of [postKeys.lists, postKeys.allComments]) {
+    updateListedItems(queryClient, queryKey, isByAuthor, () => null);
+  }
 }
 
 export function writeLike(queryClient: QueryClient, postId: string, isLiked: boolean): void {

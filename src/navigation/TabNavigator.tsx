@@ -4,6 +4,7 @@ import { RecordingIndicator } from '../components/record/RecordingIndicator';
 import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
 import { useRefusalToasts } from '../hooks/useUploads';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { FeedScreen } from '../screens/feed/FeedScreen';
 import { ProfileTabScreen } from '../screens/profile/ProfileTabScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
 import type { TabParameters } from './parameters';
@@ -31,6 +32,7 @@ export function TabNavigator(): ReactElement {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Record" component={RecordScreen} />
+      <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Profile" component={ProfileTabScreen} />
     </Tabs.Navigator>
   );

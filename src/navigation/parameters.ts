@@ -38,7 +38,7 @@ export type SignedInParameters = {
   // Community
   /** `draftId` edits a post that the server refused. */
   NewPost: { walkId?: string; routeId?: string; draftId?: string } | undefined;
-  Post: { postId: string; focusesComposer?: boolean };
+  Post: { postId: string; showsComments?: boolean };
   User: { userId: string };
   FollowList: { userId: string; relation: FollowRelation };
   FindParents: undefined;

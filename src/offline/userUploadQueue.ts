@@ -1,6 +1,7 @@
 import type { ApiClient } from '../api/client';
 import type { Services } from '../services';
 import type { UploadPart } from '../services/files';
+import { createPostUploadHandler, type PostUpload } from './postUpload';
 import { createRouteUploadHandler, type RouteUpload } from './routeUpload';
 import { createUploadQueue } from './uploadQueue';
 import type { UploadContext, UploadItem, UploadQueue } from './uploadTypes';
@@ -11,6 +12,7 @@ const PHOTO_TIMEOUT_MS = 60_000;
 
 /** Payloads are stored on disk: a change to one needs a new format version in uploadStorage.ts. */
 export interface UploadPayloads {
+  post: PostUpload;
   route: RouteUpload;
   walk: WalkUpload;
 }
@@ -36,6 +38,7 @@ export function createUserUploadQueue(
     directory: `${userDirectory}/uploads`,
     sendPhoto: (id, part) => sendPhoto(context.api, id, part),
     handlers: {
+      post: createPostUploadHandler(context),
       route: createRouteUploadHandler(context),
       walk: createWalkUploadHandler(context),
     },

@@ -1,5 +1,6 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { importSampleRegion } from '../sampleRegion.js';
+import { insertSampleCommunity } from './community.js';
 import { insertSampleReviews } from './reviews.js';
 import { insertSampleRoutes } from './routes.js';
 import { insertSeedUsers, seedUsers } from './users.js';
@@ -20,6 +21,7 @@ export const contentSeeds: Record<string, Seed> = {
   users: ({ database }) => insertSeedUsers(database),
   routes: insertSampleRoutes,
   reviews: insertSampleReviews,
+  community: insertSampleCommunity,
 };
 
 /** Runs each seed that this database has not yet completed. */

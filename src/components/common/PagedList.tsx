@@ -1,13 +1,13 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../../api/errors';
 import { useBottomInset } from '../../hooks/useBottomInset';
-import { useTheme } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
 import { Banner } from './Banner';
 import { ErrorView } from './ErrorView';
+import { useRefreshControl } from './useRefreshControl';
 
 type PagedQuery = Pick<
   UseInfiniteQueryResult,
@@ -42,15 +42,8 @@ export function PagedList<Item>({
   bottomClearance = 0,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
-  const { colors } = useTheme();
   const bottomInset = useBottomInset();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refreshList() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
+  const refreshControl = useRefreshControl(query.refetch);
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -93,15 +86,7 @@ export function PagedList<Item>({
       keyboardDismissMode="on-drag"
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refreshList}
-          tintColor={colors.accent}
-          colors={[colors.accent]}
-          progressBackgroundColor={colors.raised}
-        />
-      }
+      refreshControl={refreshControl}
       {...listProps}
     />
   );

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
@@ -33,8 +33,9 @@ export function Screen({ title, kind, accessory, footer, children }: ScreenProps
 export function ScrollScreen({
   children,
   scrollViewRef,
+  scrollProps,
   ...screenProps
-}: ScreenProps & { scrollViewRef?: Ref<ScrollView> }): ReactElement {
+}: ScreenProps & { scrollViewRef?: Ref<ScrollView>; scrollProps?: ScrollViewProps }): ReactElement {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const paddingBottom = spacing.xl + (screenProps.footer ? 0 : bottomInset);
@@ -44,6 +45,7 @@ export function ScrollScreen({
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
+        {...scrollProps}
       >
         {children}
       </ScrollView>

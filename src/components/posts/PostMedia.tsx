@@ -46,7 +46,11 @@ export function PostMedia({ photoUrls, track }: PostMediaProps): ReactElement | 
   return (
     <View style={styles.mosaic}>
       {renderPhoto(firstUrl, 0)}
-      {track && <TrackThumbnail track={track} style={styles.sideTile} />}
+      {track && (
+        <View style={styles.sideTile}>
+          <TrackThumbnail track={track} />
+        </View>
+      )}
       {sideUrls.length > 0 && (
         <View style={styles.sideTile}>
           {sideUrls.map((url, index) => renderPhoto(url, index + 1))}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { getPageItems } from '../../api/pagination';
+import type { PeopleQuery } from '../../api/people';
+import { useUserScope } from '../../context/UserScopeContext';
+import { FollowButton } from './FollowButton';
+import { PeopleList } from './PeopleList';
+import { PersonRow } from './PersonRow';
+
+interface FollowableListProps {
+  query: PeopleQuery;
+  emptyView: ReactElement;
+}
+
+export function FollowableList({ query, emptyView }: FollowableListProps): ReactElement {
+  const { userId } = useUserScope();
+  return (
+    <PeopleList
+      query={query}
+      people={getPageItems(query.data)}
+      renderPerson={person => (
+        <PersonRow
+          person={person}
+          description={person.bio}
+          accessory={person.id !== userId && <FollowButton person={person} size="small" />}
+        />
+      )}
+      emptyView={emptyView}
+    />
+  );
+}
