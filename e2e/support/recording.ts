@@ -1,5 +1,9 @@
+import { SAMPLE_POSITION } from '../../dev/fakes/deviceSettings';
 import { generateTrack, type TrackLeg } from '../../dev/tracks/generateTrack';
-import type { Phone } from './phone';
+import { buildRouteLine } from '../../src/recording/routeLine';
+import { decodeTrack, type EncodedTrack } from '../../src/utils/geometry';
+import type { Backend } from './backend';
+import type { Phone, PhoneOptions } from './phone';
 
 /** Moves the phone along legs from where it is, and advances its clock. */
 export async function walkLegs(phone: Phone, legs: TrackLeg[]) {
@@ -27,4 +31,25 @@ export async function recordWalk(phone: Phone, legs: TrackLeg[]) {
 
 export function getFigure(phone: Phone, label: 'Distance' | 'Duration' | 'Pace') {
   return phone.page.getByRole('group', { name: label }).last();
+}
+
+/** Walks a route's line at 1 m/s, between two distances along it. */
+export async function walkAlongRoute(phone: Phone, route: EncodedTrack, fromM: number, toM: number) {
+  const fixes = buildRouteLine(decodeTrack(route))
+    .edges.filter(({ startM }) => startM >= fromM && startM <= toM)
+    .map(({ from, startM }) => ({ ...from, accuracyM: 5, altitudeM: null, timestampMs: Math.round(startM * 1000) }));
+  await phone.replayTrack(fixes);
+}
+
+/** Opens a seeded route that crosses steps, on a phone that stands at its start. */
+export async function openRouteWithSteps(backend: Backend, openPhone: (options: PhoneOptions) => Promise<Phone>) {
+  await backend.seed();
+  const account = await backend.createAccount('Robin');
+  const { lat, lng } = SAMPLE_POSITION;
+  const { items } = await account.api.get('/routes', { query: { lat, lng, q: 'park steps' } });
+  const route = await account.api.get('/routes/{id}', { path: { id: items[0].id } });
+  const position = { ...SAMPLE_POSITION, lat: route.startLat, lng: route.startLng };
+  const phone = await openPhone({ account, settings: { position }, initialUrl: `pramble://routes/${route.id}` });
+  await phone.getButton('Start this route').waitFor();
+  return { phone, route };
 }
