@@ -9,7 +9,10 @@ async function readRemainingM(phone: Phone) {
   return parseFloat(await phone.getText(/to go/).innerText()) * 1000;
 }
 
-test('a followed loop keeps its guidance offline and after a force-quit', async ({ backend, openPhone }) => {
+test('a followed loop keeps its guidance offline and after a force-quit', async ({
+  backend,
+  openPhone,
+}) => {
   const { phone, route } = await openRouteWithSteps(backend, openPhone);
   await phone.updateSettings({ isOnline: false });
   await phone.pressButton('Start this route');
@@ -28,7 +31,10 @@ test('a followed loop keeps its guidance offline and after a force-quit', async 
   await expect(phone.getText('Route complete. Well done!')).toBeVisible();
 });
 
-test('leaving a followed route shows Off route until the walker returns', async ({ backend, openPhone }) => {
+test('leaving a followed route shows Off route until the walker returns', async ({
+  backend,
+  openPhone,
+}) => {
   const { phone } = await openRouteWithSteps(backend, openPhone);
   await phone.pressButton('Start this route');
   await phone.pressButton('Start');

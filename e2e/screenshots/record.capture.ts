@@ -1,7 +1,13 @@
 import { GRANTED_LOCATION } from '../../dev/fakes/deviceSettings';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { finishWalk, openRouteWithSteps, startWalk, walkAlongRoute, walkLegs } from '../support/recording';
+import {
+  finishWalk,
+  openRouteWithSteps,
+  startWalk,
+  walkAlongRoute,
+  walkLegs,
+} from '../support/recording';
 
 test('recording a walk', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
@@ -37,7 +43,9 @@ test('recording with problems', async ({ backend, openPhone }) => {
   await expect(phone.getText('Precise location is off')).toBeVisible();
   await captureScreen(phone, 'record-approximate');
 
-  await phone.updateSettings({ locationPermission: { ...GRANTED_LOCATION, isBackgroundGranted: false } });
+  await phone.updateSettings({
+    locationPermission: { ...GRANTED_LOCATION, isBackgroundGranted: false },
+  });
   await phone.pressButton('Start');
   await expect(phone.getButton('Not now')).toBeVisible();
   await captureScreen(phone, 'record-background-prompt');

@@ -55,7 +55,13 @@ export async function launchPhone(page: Page, apiUrl: string, options: PhoneOpti
       page.evaluate(next => window.device.setLocked(next), isLocked),
     /** Reports the fixes without waiting, and advances the phone's clock by their duration. */
     replayTrack: (fixes: LocationFix[]) =>
-      page.evaluate(track => window.device.replayTrack(track, Infinity), fixes),
+      page.evaluate(async track => {
+        await window.device.replayTrack(track, Infinity);
+        // Minutes have passed for the phone, so its writes must have too. IndexedDB runs writes in
+        // order, and the recorder has one in flight and one batch waiting behind it.
+        await window.device.disk.saveEntry?.('barrier', undefined);
+        await window.device.disk.saveEntry?.('barrier', undefined);
+      }, fixes),
     openLink: (url: string) => page.evaluate(link => window.device.dialogs.receiveUrl(link), url),
     forceQuitAndRelaunch: () => launchApp(),
   };

@@ -34,22 +34,39 @@ export function getFigure(phone: Phone, label: 'Distance' | 'Duration' | 'Pace')
 }
 
 /** Walks a route's line at 1 m/s, between two distances along it. */
-export async function walkAlongRoute(phone: Phone, route: EncodedTrack, fromM: number, toM: number) {
+export async function walkAlongRoute(
+  phone: Phone,
+  route: EncodedTrack,
+  fromM: number,
+  toM: number,
+) {
   const fixes = buildRouteLine(decodeTrack(route))
     .edges.filter(({ startM }) => startM >= fromM && startM <= toM)
-    .map(({ from, startM }) => ({ ...from, accuracyM: 5, altitudeM: null, timestampMs: Math.round(startM * 1000) }));
+    .map(({ from, startM }) => ({
+      ...from,
+      accuracyM: 5,
+      altitudeM: null,
+      timestampMs: Math.round(startM * 1000),
+    }));
   await phone.replayTrack(fixes);
 }
 
 /** Opens a seeded route that crosses steps, on a phone that stands at its start. */
-export async function openRouteWithSteps(backend: Backend, openPhone: (options: PhoneOptions) => Promise<Phone>) {
+export async function openRouteWithSteps(
+  backend: Backend,
+  openPhone: (options: PhoneOptions) => Promise<Phone>,
+) {
   await backend.seed();
   const account = await backend.createAccount('Robin');
   const { lat, lng } = SAMPLE_POSITION;
   const { items } = await account.api.get('/routes', { query: { lat, lng, q: 'park steps' } });
   const route = await account.api.get('/routes/{id}', { path: { id: items[0].id } });
   const position = { ...SAMPLE_POSITION, lat: route.startLat, lng: route.startLng };
-  const phone = await openPhone({ account, settings: { position }, initialUrl: `pramble://routes/${route.id}` });
+  const phone = await openPhone({
+    account,
+    settings: { position },
+    initialUrl: `pramble://routes/${route.id}`,
+  });
   await phone.getButton('Start this route').waitFor();
   return { phone, route };
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../context/UserScopeContext';
 import {
   useLiveWalk,
@@ -27,6 +28,7 @@ export function LiveMap(props: LiveMapProps): ReactElement {
       track={finishedWalk?.segments ?? recorder.getTrail()}
       position={finishedWalk ? null : position}
       isLive={status === 'recording' || status === 'paused'}
+      style={StyleSheet.absoluteFill}
       label="Map of your walk"
     />
   );

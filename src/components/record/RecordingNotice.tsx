@@ -47,8 +47,8 @@ export function RecordingNotice({
     return (
       <Banner
         icon="cellphone-lock"
-        message="Recording will stop when the screen is off. Allow location all the time to prevent it."
-        action={settingsAction}
+        message="Recording will stop when the screen is off."
+        action={{ ...settingsAction, label: 'Allow always' }}
       />
     );
   }

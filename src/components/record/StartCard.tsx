@@ -13,7 +13,7 @@ import { useRecordingActions } from './useRecordingActions';
 
 const READY_TEXT = {
   title: 'Ready for a walk?',
-  message: 'Press Start and pocket your phone. No signal needed.',
+  message: 'Press Start and pocket your phone.',
 };
 
 interface StartCardProps {

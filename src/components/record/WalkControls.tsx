@@ -35,7 +35,7 @@ export function WalkControls(): ReactElement {
     return (
       <Column gap="md">
         <Text color="textMuted" isCentered>
-          This walk is under {MIN_WALK_DISTANCE_M} metres, so it’s too short to save.
+          Under {MIN_WALK_DISTANCE_M} metres is too short to save.
         </Text>
         <Button
           label="Discard"

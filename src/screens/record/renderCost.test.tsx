@@ -25,7 +25,8 @@ function listRenderedComponents(action) {
   const previousProps = new Map(elements.map(element => [element, element.props]));
   act(action);
   const hasNewProps = element => element.props !== previousProps.get(element);
-  const hasRenderedAncestor = ({ parent }) => parent !== null && (hasNewProps(parent) || hasRenderedAncestor(parent));
+  const hasRenderedAncestor = ({ parent }) =>
+    parent !== null && (hasNewProps(parent) || hasRenderedAncestor(parent));
   return elements
     .filter(element => hasNewProps(element) && !hasRenderedAncestor(element))
     .map(element => element.parent.type);
