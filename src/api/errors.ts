@@ -22,6 +22,9 @@ export class NetworkError extends Error {
   }
 }
 
+/** A write to the phone's storage failed. */
+export class StorageError extends Error {}
+
 const UNEXPECTED_ERROR_MESSAGE = 'Something went wrong. Please try again.';
 
 export function convertAxiosError(error: unknown): unknown {
@@ -60,6 +63,9 @@ export function isNetworkError(error: unknown): boolean {
 export function getErrorMessage(error: unknown): string {
   if (error instanceof ApiError) {
     return error.message;
+  }
+  if (error instanceof StorageError) {
+    return 'That couldn’t be saved on your phone. Free up some storage and try again.';
   }
   return isNetworkError(error)
     ? 'Can’t reach Pramble. Check your connection and try again.'

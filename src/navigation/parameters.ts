@@ -33,6 +33,9 @@ export type SignedInParameters = {
   // Walks
   SaveWalk: undefined;
   Walk: { walkId: string };
+  WalkMap: { walkId: string };
+  EditWalk: { walkId: string };
+  PublishRoute: { walkId: string };
   MyWalks: undefined;
 
   // Community

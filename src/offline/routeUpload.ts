@@ -1,10 +1,24 @@
 import { ignoreNotFoundError } from '../api/errors';
 import type { Schemas } from '../api/types';
 import { cachePublishedRoute } from '../api/walkCache';
-import type { UploadContext, UploadHandler } from './uploadTypes';
+import { deriveId } from '../utils/createId';
+import type { DraftPhoto, UploadContext, UploadHandler } from './uploadTypes';
+import type { UserUploadQueue } from './userUploadQueue';
 
-/** Queued under the route's ID, and dependent on its walk. */
 export type RouteUpload = Omit<Schemas['RouteInput'], 'photoIds'>;
+export type RouteDetails = Omit<RouteUpload, 'id' | 'sourceWalkId'>;
+
+/** A walk has one route, so publishing it again replaces the queued or refused one. */
+export function enqueueRoute(
+  uploadQueue: UserUploadQueue,
+  walkId: string,
+  details: RouteDetails,
+  photos: DraftPhoto[],
+): Promise<void> {
+  const id = deriveId(walkId, 'route');
+  const payload = { ...details, id, sourceWalkId: walkId };
+  return uploadQueue.enqueue({ id, kind: 'route', payload, photos, dependsOn: [walkId] });
+}
 
 export function createRouteUploadHandler({
   api,

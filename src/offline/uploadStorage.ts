@@ -1,4 +1,5 @@
 import Joi from 'joi';
+import { StorageError } from '../api/errors';
 import type { FileService } from '../services/files';
 import type { UploadItem } from './uploadTypes';
 
@@ -94,10 +95,12 @@ export function createUploadStorage(files: FileService, directory: string): Uplo
     async writeItem(item) {
       const olderGenerations = await listGenerations(item.id);
       const generation = (olderGenerations.at(-1)?.generation ?? 0) + 1;
-      await files.writeText(
-        `${directory}/${encodeFileId(item.id)}.${generation}.json`,
-        JSON.stringify({ version: FORMAT_VERSION, item }),
-      );
+      const path = `${directory}/${encodeFileId(item.id)}.${generation}.json`;
+      await files
+        .writeText(path, JSON.stringify({ version: FORMAT_VERSION, item }))
+        .catch(error => {
+          throw new StorageError(`Writing ${path} failed: ${error}`);
+        });
       await removeFiles(olderGenerations);
     },
 

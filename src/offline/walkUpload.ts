@@ -1,13 +1,21 @@
 import { ignoreNotFoundError } from '../api/errors';
 import { cacheSavedWalk, uncacheDeletedWalk } from '../api/walkCache';
 import type { WalkContent } from '../utils/walkContent';
-import type { UploadContext, UploadHandler } from './uploadTypes';
+import type { DraftPhoto, UploadContext, UploadHandler } from './uploadTypes';
+import type { UserUploadQueue } from './userUploadQueue';
 
-/** Queued under the walk's ID. */
 export interface WalkUpload {
   walk: WalkContent;
   /** The server has confirmed the walk before, so only its details are sent. */
   isEdit: boolean;
+}
+
+export function enqueueWalk(
+  uploadQueue: UserUploadQueue,
+  payload: WalkUpload,
+  photos: DraftPhoto[],
+): Promise<void> {
+  return uploadQueue.enqueue({ id: payload.walk.id, kind: 'walk', payload, photos });
 }
 
 export function createWalkUploadHandler({

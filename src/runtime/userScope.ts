@@ -88,7 +88,7 @@ export async function createUserScope(
   const uploadQueue = createUserUploadQueue(services, directory, { api, queryClient });
   cleanups.push(uploadQueue.dispose);
   await uploadQueue.waitUntilLoaded();
-  await clearQueuedRecording(recorder, uploadQueue).catch(services.crashReporter.reportError);
+  await clearQueuedRecording({ recorder, uploadQueue }).catch(services.crashReporter.reportError);
 
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { useUnits } from '../../context/UserScopeContext';
+import type { ListedWalk } from '../../hooks/walks/useMyWalks';
+import { getPanelStyle } from '../../styles/surfaces';
+import { createStylesHook } from '../../styles/theme';
+import { radius, spacing } from '../../styles/tokens';
+import { formatDistance, formatDuration, formatPace } from '../../utils/formatMeasurements';
+import { Badge } from '../common/Badge';
+import { Skeleton, SkeletonBlock } from '../common/Skeleton';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { TrackThumbnail } from '../map/TrackThumbnail';
+import { UploadBadge } from '../uploads/UploadBadge';
+import { formatWalkDate } from './describeWalk';
+
+const THUMBNAIL_SIZE = 88;
+
+export function WalkRow({ walk, onPress }: { walk: ListedWalk; onPress(): void }): ReactElement {
+  const styles = useStyles();
+  const units = useUnits();
+  const { distanceM, movingSeconds, upload } = walk;
+  const isPosted = walk.visibility === 'public';
+  const isPublished = walk.publishedRouteId !== null;
+  return (
+    <Touchable onPress={() => onPress()} style={styles.row}>
+      <TrackThumbnail track={walk} style={styles.thumbnail} />
+      <Column isFlexible gap="xs">
+        <Text variant="subheading" numberOfLines={2}>
+          {walk.title}
+        </Text>
+        <Text variant="small" color="textMuted">
+          {formatWalkDate(walk.startedAt)}
+        </Text>
+        <Text variant="small">
+          <Text variant="smallStrong">{formatDistance(distanceM, units, 2)}</Text>
+          {movingSeconds > 0 &&
+            ` · ${formatDuration(movingSeconds)} · ${formatPace(movingSeconds, distanceM, units)}\u00A0min/${units}`}
+        </Text>
+        {(upload || isPosted || isPublished) && (
+          <Row isWrapping gap="xs">
+            {upload && <UploadBadge upload={upload} />}
+            {isPublished && <Badge icon="map-marker-path" label="Route" />}
+            {isPosted && <Badge icon="image-multiple-outline" label="Posted" />}
+          </Row>
+        )}
+      </Column>
+    </Touchable>
+  );
+}
+
+export function WalkRowSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton repeatCount={4}>
+      <Row style={styles.row}>
+        <SkeletonBlock width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} borderRadius={radius.input} />
+        <Column isFlexible gap="sm">
+          <SkeletonBlock width="70%" height={20} />
+          <SkeletonBlock width="50%" />
+          <SkeletonBlock width="85%" />
+        </Column>
+      </Row>
+    </Skeleton>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  row: {
+    ...getPanelStyle(colors),
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  thumbnail: {
+    flexGrow: 0,
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    borderRadius: radius.input,
+  },
+}));

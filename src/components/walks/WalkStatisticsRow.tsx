@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useUnits } from '../../context/UserScopeContext';
+import type { WalkStatistics } from '../../recording/walkStatistics';
+import {
+  formatClockDuration,
+  formatDistance,
+  formatElevation,
+  formatPace,
+} from '../../utils/formatMeasurements';
+import { StatisticsRow } from '../common/StatisticsRow';
+
+export function WalkStatisticsRow({ walk }: { walk: WalkStatistics }): ReactElement {
+  const units = useUnits();
+  const { distanceM, movingSeconds, elevationGainM } = walk;
+  const statistics = [
+    { label: 'Distance', value: formatDistance(distanceM, units, 2) },
+    // An imported route has no times.
+    { label: 'Duration', value: movingSeconds > 0 ? formatClockDuration(movingSeconds) : '–' },
+    { label: `min/${units}`, value: formatPace(movingSeconds, distanceM, units) },
+  ];
+  if (elevationGainM !== null) {
+    statistics.push({ label: 'Climb', value: formatElevation(elevationGainM, units) });
+  }
+  return <StatisticsRow statistics={statistics} />;
+}

@@ -1,0 +1,17 @@
+import { format } from 'date-fns';
+import { limits } from '../../api/generated/limits';
+import { formatDistance, type Units } from '../../utils/formatMeasurements';
+
+export function isLongEnoughToPublish(walk: { distanceM: number }): boolean {
+  return walk.distanceM >= limits.routeDistanceM.min;
+}
+
+export function describeRouteMinimum(units: Units): string {
+  const minimum = formatDistance(limits.routeDistanceM.min, units, units === 'km' ? 1 : 2);
+  return `A route needs a walk of at least ${minimum}.`;
+}
+
+/** "Sat 1 May 2027, 10:00" */
+export function formatWalkDate(startedAt: string): string {
+  return format(new Date(startedAt), 'EEE d MMM yyyy, HH:mm');
+}

@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import { getErrorMessage, ignoreNotFoundError } from '../../api/errors';
+import { uncacheDeletedWalk } from '../../api/walkCache';
+import { useToast } from '../../context/ToastContext';
+import { useUserScope } from '../../context/UserScopeContext';
+import { useGpxExport } from '../../hooks/useGpxExport';
+import type { OwnWalk } from '../../hooks/walks/useWalk';
+import { decodeWalkPoints } from '../../utils/walkContent';
+import { useConfirmation } from '../common/overlays/useConfirmation';
+import { type MenuItem, useMenu } from '../common/overlays/useMenu';
+
+function describeDeletion({ serverCopy, isUploaded }: OwnWalk): string {
+  return [
+    'This can’t be undone.',
+    !isUploaded && 'It hasn’t uploaded yet, so any route or post of it goes too.',
+    serverCopy?.publishedRouteId && 'Its published route stays in Discover.',
+    serverCopy?.visibility === 'public' && 'Your post keeps its caption and photos.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** Returns a function that opens Walk detail's menu. */
+export function useWalkMenu(walk: OwnWalk): () => void {
+  const navigation = useNavigation();
+  const { api, queryClient, uploadQueue } = useUserScope();
+  const exportGpx = useGpxExport();
+  const requestConfirmation = useConfirmation();
+  const showMenu = useMenu();
+  const showToast = useToast();
+  const { content, routeUpload } = walk;
+  const showFailure = (error: unknown) => showToast(getErrorMessage(error));
+
+  async function deleteWalk() {
+    const isConfirmed = await requestConfirmation({
+      title: 'Delete this walk?',
+      message: describeDeletion(walk),
+      confirmLabel: 'Delete walk',
+      isDestructive: true,
+    });
+    if (!isConfirmed) {
+      return;
+    }
+    // Read again: the upload may have finished while the sheets were open.
+    const isQueued = uploadQueue.store.getState().items.some(item => item.id === content.id);
+    if (walk.isUploaded || !isQueued) {
+      await api.delete('/walks/{id}', { path: { id: content.id } }).catch(ignoreNotFoundError);
+    }
+    await uploadQueue.discard(content.id);
+    navigation.goBack();
+    uncacheDeletedWalk(queryClient, content.id);
+    showToast('Walk deleted');
+  }
+
+  const items: MenuItem[] = [
+    {
+      label: 'Edit walk',
+      icon: 'pencil-outline',
+      onPress: () => navigation.navigate('EditWalk', { walkId: content.id }),
+    },
+    {
+      label: 'Export GPX',
+      description: 'Your whole track, including where it starts and ends',
+      icon: 'export-variant',
+      onPress: () => exportGpx(content.title, decodeWalkPoints(content)),
+    },
+  ];
+  if (routeUpload) {
+    items.push({
+      label: 'Don’t publish the route',
+      icon: 'map-marker-remove-outline',
+      onPress: () => uploadQueue.discard(routeUpload.id).catch(showFailure),
+    });
+  }
+  items.push({
+    label: 'Delete walk',
+    icon: 'trash-can-outline',
+    isDestructive: true,
+    onPress: () => deleteWalk().catch(showFailure),
+  });
+  return () => void showMenu(items);
+}
