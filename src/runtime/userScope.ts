@@ -78,6 +78,14 @@ export async function createUserScope(
   cleanups.push(realtime.dispose);
 
   const locationWatcher = createLocationWatcher(services.location);
+  cleanups.push(
+    // The user may be returning from Settings with the permission restored.
+    services.lifecycle.subscribe(isForeground => {
+      if (isForeground && locationWatcher.store.getState().errorCode) {
+        locationWatcher.restart();
+      }
+    }),
+  );
   const recorder = createRecorder({ ...services, locationWatcher, userDirectory: directory });
   await recorder.waitUntilRestored();
   cleanups.push(

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { getErrorMessage } from '../../api/errors';
+import { useToast } from '../../context/ToastContext';
 import { useUnits } from '../../context/UserScopeContext';
 import type { FollowedRoute } from '../../hooks/recording/useFollowedRoute';
 import type { LocationIssue } from '../../recording/locationIssue';
@@ -22,10 +24,14 @@ interface StartCardProps {
 }
 
 export function StartCard({ locationIssue, followedRoute }: StartCardProps): ReactElement {
+  const showToast = useToast();
   const units = useUnits();
   const route = followedRoute?.route;
   const { startWalk } = useRecordingActions();
-  const start = useMutation({ mutationFn: () => startWalk(followedRoute?.id ?? null) });
+  const start = useMutation({
+    mutationFn: () => startWalk(followedRoute?.id ?? null),
+    onError: error => showToast(getErrorMessage(error)),
+  });
   const remedy = useLocationRemedy(locationIssue);
   const { title, message } = remedy ?? READY_TEXT;
 
