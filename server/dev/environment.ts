@@ -8,6 +8,7 @@ const developmentDefaults = {
   // Never contacted: each entry point supplies its own mailer or SMTP address.
   SMTP_URL: 'smtp://mail.invalid',
   MAIL_FROM: 'Pramble <hello@pramble.test>',
+  CONTACT_EMAIL: 'hello@pramble.test',
   LOG_LEVEL: 'warn',
 };
 

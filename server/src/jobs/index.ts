@@ -1,4 +1,5 @@
 import { refreshStaleAccessibilityJob } from '../accessibility/jobs.js';
+import { purgeDeletedUsersJob } from '../resources/accountDeletion/jobs.js';
 import { deleteExpiredCredentialsJob, sendVerificationCodeJob } from '../resources/auth/jobs.js';
 import { deleteOrphanedMediaJob } from '../resources/media/jobs.js';
 import type { Job } from './defineJob.js';
@@ -7,6 +8,7 @@ export const jobs: Job[] = [
   // Accounts
   sendVerificationCodeJob,
   deleteExpiredCredentialsJob,
+  purgeDeletedUsersJob,
   // Media
   deleteOrphanedMediaJob,
   // Routes

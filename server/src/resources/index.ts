@@ -1,4 +1,6 @@
 import type { Operation } from '../http/defineOperation.js';
+import { aboutOperations } from './about/router.js';
+import { accountDeletionOperations } from './accountDeletion/router.js';
 import { authOperations } from './auth/router.js';
 import { blockOperations } from './blocks/router.js';
 import { commentOperations } from './comments/router.js';
@@ -20,6 +22,8 @@ import { walkOperations } from './walks/router.js';
 
 /** Every operation of the API, by resource in alphabetical order. */
 export const operations: Operation[] = [
+  ...aboutOperations,
+  ...accountDeletionOperations,
   ...authOperations,
   ...blockOperations,
   ...commentOperations,
