@@ -63,6 +63,11 @@ export function createInMemoryAccounts(): InMemoryAccounts {
       'POST /auth/logout': ({ body }) => void accounts.refreshTokens.delete(body.refreshToken),
       'GET /me': () => accounts.user,
       'PATCH /me': ({ body }) => updateUser(body),
+      'DELETE /me': () => {
+        accounts.accessTokens.clear();
+        accounts.refreshTokens.clear();
+        return undefined;
+      },
       'PUT /me/password': () => updateUser({ hasPassword: true }),
       'POST /me/email/request': () => undefined,
       'POST /me/email/verify': () => updateUser({ isEmailVerified: true }),

@@ -1,6 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
 import { useApi } from '../context/UserScopeContext';
+import type { Schemas } from './types';
 
 /** Keeps the session's copy of the user current, for changes made on another phone. */
 export function useCurrentUserRefresh(): void {
@@ -16,4 +17,16 @@ export function useCurrentUserRefresh(): void {
     // The user's email and home location stay in the keychain.
     meta: { persistence: 'none' },
   });
+}
+
+/** Returns a function that saves profile fields and updates every screen that shows them. */
+export function useProfileUpdate(): (changes: Schemas['ProfileUpdate']) => Promise<void> {
+  const api = useApi();
+  const { session } = useRuntime();
+  const queryClient = useQueryClient();
+  return async changes => {
+    await session.updateUser(await api.patch('/me', { body: changes }));
+    // A name or avatar appears in most lists, and a home location changes masked tracks.
+    void queryClient.invalidateQueries();
+  };
 }

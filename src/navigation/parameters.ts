@@ -53,12 +53,18 @@ export type SignedInParameters = {
   Notifications: undefined;
 
   // Profile
+  EditProfile: undefined;
+  HomeLocation: undefined;
+  ChangePassword: undefined;
   VerifyEmail: undefined;
+  DeleteAccount: undefined;
+  About: undefined;
 };
 
 /** Screens that exist whether or not the user is signed in. */
 export type SharedParameters = {
   Guidelines: undefined;
+  Privacy: undefined;
 };
 
 export type RootParameters = SignedOutParameters & SignedInParameters & SharedParameters;

@@ -18,6 +18,7 @@ import { createRealtimeClient, type RealtimeClient } from '../realtime/realtimeC
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
 import type { ConnectionState } from './connection';
+import { getUserDirectory } from './eraseUserData';
 import { loadOnboardingStore, type OnboardingState } from './onboarding';
 import { loadRouteFilterStore, type RouteFilters } from './routeFilters';
 import { loadSearchOrigin, type SearchOrigin } from './searchOrigin';
@@ -56,7 +57,7 @@ export async function createUserScope(
   { services, session, sendRequest }: UserScopeDependencies,
 ): Promise<UserScope> {
   const userId = user.id;
-  const directory = `users/${userId}`;
+  const directory = getUserDirectory(userId);
   const storage = createPrefixedStorage(services.storage, `${directory}/`);
   const api = createApiClient(createAuthenticatedTransport(sendRequest, session, userId));
   const cleanups: (() => unknown)[] = [];

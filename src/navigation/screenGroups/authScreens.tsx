@@ -4,6 +4,7 @@ import { SignInScreen } from '../../screens/auth/SignInScreen';
 import { SignUpScreen } from '../../screens/auth/SignUpScreen';
 import { WelcomeScreen } from '../../screens/auth/WelcomeScreen';
 import { RootStack } from '../rootStack';
+import { policyScreens } from './profileScreens';
 
 export const authScreens = (
   <RootStack.Group>
@@ -12,5 +13,6 @@ export const authScreens = (
     <RootStack.Screen name="SignIn" component={SignInScreen} />
     <RootStack.Screen name="RequestCode" component={RequestCodeScreen} />
     <RootStack.Screen name="EnterCode" component={EnterCodeScreen} />
+    {policyScreens}
   </RootStack.Group>
 );

@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { ApiError } from '../../api/errors';
 import { DisplayNameField, EmailCodeField } from '../../components/auth/AccountFields';
 import { displayNameSchema, emailCodeSchema } from '../../components/auth/accountSchemas';
+import { PolicyLinks } from '../../components/auth/PolicyLinks';
 import { ResendCodeButton } from '../../components/auth/ResendCodeButton';
 import { Banner } from '../../components/common/Banner';
 import { SubmitButton } from '../../components/common/forms/SubmitButton';
@@ -71,6 +72,7 @@ export function EnterCodeScreen({ route }: ScreenProps<'EnterCode'>): ReactEleme
             autoFocus
             onSubmitEditing={submission.submitForm}
           />
+          <PolicyLinks />
         </>
       )}
       <ResendCodeButton

@@ -11,6 +11,7 @@ import {
   emailSchema,
   newPasswordSchema,
 } from '../../components/auth/accountSchemas';
+import { PolicyLinks } from '../../components/auth/PolicyLinks';
 import { SubmitButton } from '../../components/common/forms/SubmitButton';
 import { ScrollScreen } from '../../components/common/Screen';
 import { Text } from '../../components/common/Text';
@@ -55,6 +56,7 @@ export function SignUpScreen(): ReactElement {
         returnKeyType="done"
         onSubmitEditing={submission.submitForm}
       />
+      <PolicyLinks />
     </ScrollScreen>
   );
 }

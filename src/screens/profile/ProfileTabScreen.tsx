@@ -1,25 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Avatar } from '../../components/common/Avatar';
+import { Banner } from '../../components/common/Banner';
+import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { IconButton } from '../../components/common/IconButton';
 import { ListRow } from '../../components/common/ListRow';
-import { Panel } from '../../components/common/Panel';
 import { ScrollScreen } from '../../components/common/Screen';
-import { Row } from '../../components/common/Stack';
-import { Text } from '../../components/common/Text';
-import { useRuntime } from '../../context/RuntimeContext';
+import { Column } from '../../components/common/Stack';
+import { OwnProfileSummary } from '../../components/profile/OwnProfileSummary';
+import { PreferencesPanel } from '../../components/profile/PreferencesPanel';
+import { SettingsGroup } from '../../components/profile/SettingsGroup';
+import { useSignOut } from '../../components/profile/useSignOut';
 import { useCurrentUser } from '../../context/UserScopeContext';
 
 export function ProfileTabScreen(): ReactElement {
+  const { navigate } = useNavigation();
   const user = useCurrentUser();
-  const { session } = useRuntime();
+  const signOut = useSignOut();
   return (
-    <ScrollScreen title="Profile" kind="tab">
-      <Row gap="lg">
-        <Avatar displayName={user.displayName} avatarUrl={user.avatarUrl} size={72} />
-        <Text variant="heading">{user.displayName}</Text>
-      </Row>
-      <Panel isFlush>
-        <ListRow icon="logout" label="Sign out" onPress={session.signOut} />
-      </Panel>
+    <ScrollScreen
+      title="Profile"
+      kind="tab"
+      accessory={
+        <IconButton
+          icon="pencil-outline"
+          label="Edit profile"
+          variant="primary"
+          onPress={() => navigate('EditProfile')}
+        />
+      }
+    >
+      <Column gap="md">
+        <ConnectionBanner contentName="totals" />
+        {!user.isEmailVerified && (
+          <Banner
+            tone="accent"
+            icon="email-outline"
+            message="Confirm your email to hear if an event changes."
+            action={{ label: 'Confirm', onPress: () => navigate('VerifyEmail') }}
+          />
+        )}
+        <OwnProfileSummary />
+        <SettingsGroup>
+          <ListRow icon="walk" label="My walks" onPress={() => navigate('MyWalks')} />
+          <ListRow icon="heart-outline" label="Favourites" onPress={() => navigate('Favourites')} />
+          <ListRow
+            icon="bell-outline"
+            label="Notifications"
+            onPress={() => navigate('Notifications')}
+          />
+        </SettingsGroup>
+      </Column>
+
+      <PreferencesPanel />
+
+      <SettingsGroup title="Privacy and safety">
+        <ListRow
+          icon="shield-home-outline"
+          label="Home location"
+          description={user.homeLat === null ? 'Hide walks that pass your door' : 'Protected'}
+          onPress={() => navigate('HomeLocation')}
+        />
+        <ListRow
+          icon="account-cancel-outline"
+          label="Blocked users"
+          onPress={() => navigate('BlockedUsers')}
+        />
+        <ListRow icon="lock-outline" label="Your privacy" onPress={() => navigate('Privacy')} />
+        <ListRow
+          icon="hand-heart-outline"
+          label="Community guidelines"
+          onPress={() => navigate('Guidelines')}
+        />
+        <ListRow
+          icon="information-outline"
+          label="About and contact"
+          onPress={() => navigate('About')}
+        />
+      </SettingsGroup>
+
+      <SettingsGroup title="Account">
+        <ListRow icon="email-outline" label="Email" description={user.email} />
+        <ListRow
+          icon="key-outline"
+          label={user.hasPassword ? 'Change password' : 'Set a password'}
+          onPress={() => navigate('ChangePassword')}
+        />
+        <ListRow icon="logout" label="Sign out" accessory={null} onPress={signOut} />
+        <ListRow
+          icon="delete-outline"
+          label="Delete my account and data"
+          isDestructive
+          onPress={() => navigate('DeleteAccount')}
+        />
+      </SettingsGroup>
     </ScrollScreen>
   );
 }

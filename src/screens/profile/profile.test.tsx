@@ -1,0 +1,87 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
+import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { startTestApi } from '../../../dev/testing/testDevice';
+
+async function openProfile() {
+  const api = await startTestApi();
+  const device = await renderApp(api);
+  await openTab('Profile');
+  return { api, device };
+}
+
+async function confirmDeletion() {
+  await pressButton('Delete my account and data');
+  await screen.findByText('What goes');
+  await pressButton('Delete my account and data');
+  await pressButton('Delete for good');
+}
+
+function listUserEntries(api, device) {
+  return [...device.disk.entries.keys()].filter(key => key.includes(api.accounts.user.id));
+}
+
+it('shows an edited bio after saving', async () => {
+  await openProfile();
+  await pressButton('Edit profile');
+  await fillField('Bio', '  Twins and a spaniel ');
+  await pressButton('Save');
+  expect(await screen.findByText('Twins and a spaniel')).toBeVisible();
+});
+
+it('asks before discarding an edited bio', async () => {
+  await openProfile();
+  await pressButton('Edit profile');
+  await fillField('Bio', 'Twins');
+  await pressButton('Close');
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+it('shows totals in miles after the units change', async () => {
+  await openProfile();
+  await userEvent.press(screen.getByRole('radio', { name: 'Miles' }));
+  expect(await screen.findByText('0.0 mi')).toBeVisible();
+});
+
+it('restores the units when the change fails', async () => {
+  const { api } = await openProfile();
+  api.failNext('PATCH /me', 'lostRequest');
+  await userEvent.press(screen.getByRole('radio', { name: 'Miles' }));
+  await screen.findByText('Can’t reach Pramble. Check your connection and try again.');
+  await waitFor(() => expect(screen.getByRole('radio', { name: 'Kilometres' })).toBeChecked());
+});
+
+it('warns at sign-out about a walk in progress', async () => {
+  await openProfile();
+  await openTab('Record');
+  await pressButton('Start');
+  await screen.findByRole('button', { name: 'Pause' });
+  await openTab('Profile');
+  await pressButton('Sign out');
+  expect(await screen.findByText(/You have 1 item not uploaded yet/)).toBeOnTheScreen();
+});
+
+describe('account deletion', () => {
+  it("erases the user's local data", async () => {
+    const { api, device } = await openProfile();
+    await device.services.files.writeText(`users/${api.accounts.user.id}/photo.jpg`, 'content');
+    await confirmDeletion();
+    await screen.findByText('Your account has been deleted.');
+    expect(listUserEntries(api, device)).toEqual([]);
+  });
+
+  it('completes when the response is lost', async () => {
+    const { api } = await openProfile();
+    api.failNext('DELETE /me', 'lostResponse');
+    await confirmDeletion();
+    expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  });
+
+  it('keeps the session when the server fails', async () => {
+    const { api, device } = await openProfile();
+    api.failNext('DELETE /me', new Refusal(500, { code: 'internal_error', message: 'Try later.' }));
+    await confirmDeletion();
+    await screen.findByText('Try later.');
+    expect(device.settings.getState().keychainSecret).not.toBeNull();
+  });
+});
