@@ -1,15 +1,19 @@
 import type { ApiPath, HttpMethod, RequestBody, ResponseBody, Schemas } from '../../src/api/types';
 
-export interface InMemoryRequest<Body = unknown> {
-  path: Record<string, string>;
+export interface InMemoryRequest<Body = unknown, Path = Record<string, string>> {
+  path: Path;
   query: URLSearchParams;
   /** Parsed JSON, or FormData for a multipart request. */
   body: Body;
   accessToken: string | null;
 }
 
+type PathParameters<Path> = Path extends `${string}{${infer Name}}${infer Rest}`
+  ? Record<Name, string> & PathParameters<Rest>
+  : unknown;
+
 type Handler<Method extends HttpMethod, Path extends ApiPath<Method>> = (
-  request: InMemoryRequest<RequestBody<Method, Path>>,
+  request: InMemoryRequest<RequestBody<Method, Path>, PathParameters<Path>>,
 ) => ResponseBody<Method, Path> | Promise<ResponseBody<Method, Path>>;
 
 type MethodHandlers<Method extends HttpMethod> = {
