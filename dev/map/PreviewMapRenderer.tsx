@@ -97,6 +97,8 @@ export function PreviewMapRenderer(props: MapRendererProps) {
     map.once('style.load', () => setIsStyleLoaded(true));
     forwardEvents(map, () => propsRef.current);
     mapRef.current = map;
+    // End-to-end tests ask the renderer what it has drawn.
+    Object.assign(map.getContainer(), { map });
     return () => map.remove();
   }, []);
 

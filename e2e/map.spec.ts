@@ -1,0 +1,34 @@
+import { SAMPLE_POSITION } from '../dev/fakes/deviceSettings';
+import { startBackend } from './support/backend';
+import { expect, test } from './support/fixtures';
+import { listMapLabels } from './support/map';
+import { launchPhone } from './support/phone';
+
+const HEREFORD = { ...SAMPLE_POSITION, lat: 52.05684, lng: -2.71482 };
+
+test('shows a labelled street map with the API stopped, and contacts no other host', async ({
+  page,
+}) => {
+  const backend = await startBackend();
+  const account = await backend.createAccount('Maya').finally(backend.stop);
+  const origins = new Set<string>();
+  page.context().on('request', request => origins.add(new URL(request.url()).origin));
+  const phone = await launchPhone(page, backend.apiUrl, { account });
+
+  await phone.openTab('Record');
+
+  await expect.poll(() => listMapLabels(phone, 'region')).toContain('Svante Olssonin puistokuja');
+  expect(origins).toEqual(new Set([new URL(page.url()).origin, backend.apiUrl]));
+});
+
+test('says that street detail is unavailable outside every region', async ({
+  backend,
+  openPhone,
+}) => {
+  const account = await backend.createAccount('Maya');
+  const phone = await openPhone({ account, settings: { position: HEREFORD } });
+
+  await phone.openTab('Record');
+
+  await expect(phone.getText('Street detail is unavailable here')).toBeVisible();
+});
