@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook, useTheme } from '../../../styles/theme';
@@ -20,6 +20,8 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
   const styles = useStyles();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
+  // The library measures the window once, so a resized window needs a new sheet.
+  const { width: windowWidth } = useWindowDimensions();
   const sheetRef = useRef<ActionSheetRef>(null);
   const isShownRef = useRef(false);
 
@@ -30,7 +32,7 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
     } else if (isShownRef.current) {
       sheetRef.current?.hide();
     }
-  }, [isOpen]);
+  }, [isOpen, windowWidth]);
 
   function handleClose() {
     isShownRef.current = false;
@@ -39,6 +41,7 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
 
   return (
     <ActionSheet
+      key={windowWidth}
       ref={sheetRef}
       onClose={handleClose}
       gestureEnabled
