@@ -41,6 +41,7 @@ export type SignedInParameters = {
   // Community
   /** `draftId` edits a post that the server refused. */
   NewPost: { walkId?: string; routeId?: string; draftId?: string } | undefined;
+  ChooseWalk: undefined;
   Post: { postId: string; showsComments?: boolean };
   User: { userId: string };
   FollowList: { userId: string; relation: FollowRelation };

@@ -2,7 +2,7 @@ import { ignoreNotFoundError } from '../api/errors';
 import { addOwnPost, removeListedPost } from '../api/postCache';
 import { walkKeys } from '../api/walkCache';
 import type { Coordinate } from '../utils/geometry';
-import type { PostAttachment } from '../utils/postAttachment';
+import { getAttachmentIds, type PostAttachment } from '../utils/postAttachment';
 import type { UploadContext, UploadHandler } from './uploadTypes';
 
 /** Queued under the post's ID. */
@@ -25,8 +25,7 @@ export function createPostUploadHandler({
         id,
         caption,
         photoIds,
-        walkId: attachment?.kind === 'walk' ? attachment.id : null,
-        routeId: attachment?.kind === 'route' ? attachment.id : null,
+        ...getAttachmentIds(attachment),
         lat: origin?.lat,
         lng: origin?.lng,
       };

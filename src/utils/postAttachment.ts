@@ -33,3 +33,10 @@ export function getPostAttachment({ walk, route }: Schemas['Post']): PostAttachm
   const { polyline, segmentStarts } = route ?? walk;
   return createWalkAttachment({ ...walk, polyline, segmentStarts });
 }
+
+export function getAttachmentIds(attachment: PostAttachment | null): {
+  walkId?: string;
+  routeId?: string;
+} {
+  return attachment?.kind === 'walk' ? { walkId: attachment.id } : { routeId: attachment?.id };
+}

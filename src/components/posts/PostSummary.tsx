@@ -27,10 +27,11 @@ function listStatistics(attachment: PostAttachment, units: Units) {
   if (attachment.kind === 'route') {
     return [distance, { label: 'At buggy pace', value: formatEstimatedTime(distanceM) }];
   }
+  const { movingSeconds } = attachment;
   return [
     distance,
-    { label: 'Duration', value: formatDuration(attachment.movingSeconds) },
-    { label: `min/${units}`, value: formatPace(attachment.movingSeconds, distanceM, units) },
+    { label: 'Duration', value: movingSeconds > 0 ? formatDuration(movingSeconds) : '–' },
+    { label: `min/${units}`, value: formatPace(movingSeconds, distanceM, units) },
   ];
 }
 

@@ -6,6 +6,7 @@ import { useDraftPhotoUrls } from '../../hooks/useDraftPhotoUrls';
 import type { QueuedUpload } from '../../offline/userUploadQueue';
 import { spacing } from '../../styles/tokens';
 import { formatTimeAgo } from '../../utils/formatTimeAgo';
+import { getAttachmentIds } from '../../utils/postAttachment';
 import { IconButton } from '../common/IconButton';
 import { useMenu, type MenuItem } from '../common/overlays/useMenu';
 import { Panel } from '../common/Panel';
@@ -28,7 +29,8 @@ export function QueuedPostCard({ upload }: { upload: QueuedUpload<'post'> }): Re
   const showMenu = useMenu();
   const createDeleteItem = useDeleteMenuItem();
 
-  const editDraft = () => navigation.navigate('NewPost', { draftId: upload.id });
+  const editDraft = () =>
+    navigation.navigate('NewPost', { draftId: upload.id, ...getAttachmentIds(attachment) });
   const editItem: MenuItem = { label: 'Edit post', icon: 'pencil-outline', onPress: editDraft };
   const deleteItem = createDeleteItem({
     subject: 'post',

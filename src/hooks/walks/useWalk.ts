@@ -21,11 +21,11 @@ export interface OwnWalk {
 type WalkQuery = Pick<UseQueryResult, 'error' | 'refetch'> & { data: OwnWalk | undefined };
 
 /** One of the user's walks, whether it is queued, uploaded, or uploaded with a queued edit. */
-export function useWalk(walkId: string): WalkQuery {
+export function useWalk(walkId: string | undefined): WalkQuery {
   const upload = useUpload('walk', walkId);
   const routeUpload = useUploads('route').find(({ payload }) => payload.sourceWalkId === walkId);
   const isUploaded = !upload || upload.payload.isEdit;
-  const { data: serverCopy, error, refetch } = useWalkQuery(walkId, isUploaded);
+  const { data: serverCopy, error, refetch } = useWalkQuery(walkId ?? '', isUploaded && !!walkId);
   const state = { isUploaded, serverCopy, upload, routeUpload };
 
   if (upload) {
