@@ -6,7 +6,7 @@ import type { ScreenProps } from '../../navigation/parameters';
 export function ChooseOriginScreen({ navigation }: ScreenProps<'ChooseOrigin'>): ReactElement {
   return (
     <Screen title="Change location" kind="modal">
-      <PlacePrompt hasAutoFocus onDone={navigation.goBack} />
+      <PlacePrompt isCompact onDone={navigation.goBack} />
     </Screen>
   );
 }

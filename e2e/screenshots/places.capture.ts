@@ -1,0 +1,24 @@
+import { GRANTED_LOCATION } from '../../dev/fakes/deviceSettings';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+
+test('place prompt', async ({ backend, openPhone }) => {
+  const phone = await openPhone({
+    account: await backend.createAccount('Sam'),
+    settings: { locationPermission: { ...GRANTED_LOCATION, status: 'blocked' } },
+  });
+  await phone.pressButton('Not now');
+  await expect(phone.getText('Where shall we look?')).toBeVisible();
+  await captureScreen(phone, 'place-prompt');
+
+  await phone.page.getByRole('searchbox', { name: 'Town or postcode' }).fill('newport');
+  await expect(phone.getText('Isle of Wight')).toBeVisible();
+  await captureScreen(phone, 'place-results');
+
+  await phone.pressButton(/Newport Pagnell/);
+  await phone.pressButton('Change location: Newport Pagnell');
+  await captureScreen(phone, 'change-location');
+  await phone.page.getByRole('searchbox', { name: 'Town or postcode', exact: true }).fill('zzzz');
+  await expect(phone.getText(/We couldn’t find that place/)).toBeVisible();
+  await captureScreen(phone, 'place-not-found');
+});
