@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
 import { listAccessibilityFaults } from './accessibilityAudit';
 import { expect } from './fixtures';
+import { enlargeText } from './fontScale';
 import type { Phone } from './phone';
 
 const PHONE_SIZES = {
@@ -8,7 +10,20 @@ const PHONE_SIZES = {
 };
 const ANIMATION_DURATION_MS = 500;
 
-/** Writes screenshots/NAME.SIZE.SCHEME.png for both sizes and both colour schemes, and audits the screen. */
+async function saveScreenshot(page: Page, fileName: string) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.waitForFunction(() =>
+    [...document.querySelectorAll('[data-map-state]:not([data-map-state=idle])')].every(
+      map => !map.checkVisibility(),
+    ),
+  );
+  await page.screenshot({ path: `screenshots/${fileName}.png` });
+}
+
+/**
+ * Writes screenshots/NAME.SIZE.SCHEME.png for both sizes and colour schemes, and
+ * NAME.large.enlarged.png at 200% font scale. Also audits the screen's accessibility.
+ */
 export async function captureScreen({ page }: Phone, name: string) {
   const devTools = await page.context().newCDPSession(page);
   // Ends on the large light variant, which the test then continues in.
@@ -18,14 +33,12 @@ export async function captureScreen({ page }: Phone, name: string) {
     await page.setViewportSize(viewport);
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(ANIMATION_DURATION_MS);
-      await page.waitForFunction(() =>
-        [...document.querySelectorAll('[data-map-state]:not([data-map-state=idle])')].every(
-          map => !map.checkVisibility(),
-        ),
-      );
-      await page.screenshot({ path: `screenshots/${name}.${sizeName}.${colorScheme}.png` });
+      await saveScreenshot(page, `${name}.${sizeName}.${colorScheme}`);
     }
   }
   expect.soft(await listAccessibilityFaults(page), `accessibility of ${name}`).toEqual([]);
+
+  const restoreText = await enlargeText(page);
+  await saveScreenshot(page, `${name}.large.enlarged`);
+  await restoreText();
 }

@@ -27,3 +27,7 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+// Text that is large already grows less, so that it still fits a small phone at 200% font scale.
+export const MAX_SCALED_FONT_SIZE = 40;
+export const MAX_FONT_SCALE = 2;

@@ -2,17 +2,18 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { ColorName } from '../../styles/palettes';
 import { useTheme } from '../../styles/theme';
-import { typography, type TextVariant } from '../../styles/tokens';
+import {
+  MAX_FONT_SCALE,
+  MAX_SCALED_FONT_SIZE,
+  typography,
+  type TextVariant,
+} from '../../styles/tokens';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
 }
-
-// Text that is large already grows less, so that it still fits a small phone at 200% font scale.
-const MAX_SCALED_FONT_SIZE = 40;
-const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',
