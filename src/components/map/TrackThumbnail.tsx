@@ -19,7 +19,7 @@ export interface TrackThumbnailProps {
   track: EncodedTrack;
   /** The edges that badges or buttons cover. */
   padding?: Partial<MapPadding>;
-  /** Must give the thumbnail a size. */
+  /** Gives the thumbnail its size. Without it, the thumbnail fills its parent. */
   style?: StyleProp<ViewStyle>;
 }
 
@@ -39,7 +39,7 @@ export function TrackThumbnail({ track, padding, style }: TrackThumbnailProps): 
 
   return (
     <View
-      style={[styles.container, style]}
+      style={[styles.container, style ?? styles.fill]}
       onLayout={({ nativeEvent: { layout: frame } }) =>
         setSize({ width: Math.round(frame.width), height: Math.round(frame.height) })
       }
@@ -83,5 +83,6 @@ function TrackOutline({ layout }: { layout: ThumbnailLayout }): ReactElement {
 }
 
 const useStyles = createStylesHook(colors => ({
-  container: { flexGrow: 1, overflow: 'hidden', backgroundColor: colors.mapLand },
+  container: { overflow: 'hidden', backgroundColor: colors.mapLand },
+  fill: { flex: 1 },
 }));
