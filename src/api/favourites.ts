@@ -8,7 +8,7 @@ import { useApi } from '../context/UserScopeContext';
 import { useOptimisticToggle } from '../hooks/useOptimisticToggle';
 import { limits } from './generated/limits';
 import { cursorPagination } from './pagination';
-import { routeKeys, updateRouteLists, type Route, type RouteSummary } from './routes';
+import { cacheFavourite, routeKeys, type RouteSummary } from './routeCache';
 import type { Page } from './types';
 
 export function useFavouritesQuery(): UseInfiniteQueryResult<InfiniteData<Page<RouteSummary>>> {
@@ -28,15 +28,7 @@ export function useFavouriteToggle(routeId: string): (isFavourite: boolean) => v
   const options = { path: { id: routeId } };
   return useOptimisticToggle({
     key: `favourite/${routeId}`,
-    writeCache(isFavourite) {
-      queryClient.setQueryData<Route>(
-        routeKeys.detail(routeId),
-        route => route && { ...route, isFavourite },
-      );
-      updateRouteLists(queryClient, routeId, items =>
-        items.map(item => (item.id === routeId ? { ...item, isFavourite } : item)),
-      );
-    },
+    writeCache: isFavourite => cacheFavourite(queryClient, routeId, isFavourite),
     sendRequest: isFavourite =>
       isFavourite
         ? api.put('/me/favourites/{id}', options)

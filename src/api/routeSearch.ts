@@ -15,7 +15,7 @@ import type { Bounds, Coordinate } from '../utils/geometry';
 import { ApiError } from './errors';
 import { limits } from './generated/limits';
 import { cursorPagination, getPageItems } from './pagination';
-import { routeKeys, type RouteSummary } from './routes';
+import { routeKeys, type RouteSummary } from './routeCache';
 import type { Schemas } from './types';
 
 /** For queries that each keystroke or map move creates. */

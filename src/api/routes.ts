@@ -1,67 +1,62 @@
 import {
-  queryOptions,
+  notifyManager,
   skipToken,
   useMutation,
   useQuery,
   useQueryClient,
-  type InfiniteData,
-  type QueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useCallback, useSyncExternalStore } from 'react';
 import { useApi } from '../context/UserScopeContext';
-import type { ApiClient } from './client';
-import { updatePageItems } from './pagination';
-import type { Page, Schemas } from './types';
+import { isNotFoundError } from './errors';
+import { findListedRoute, getSavedRoute, removeListedRoute, routeKeys, type Route, type RouteSummary } from './routeCache';
+import type { Schemas } from './types';
 
-export type Route = Schemas['Route'];
-export type RouteSummary = Schemas['RouteSummary'];
-
-export const routeKeys = {
-  all: ['routes'] as const,
-  /** Every query under this key holds pages of RouteSummary. */
-  lists: ['routes', 'list'] as const,
-  searches: ['routes', 'list', 'search'] as const,
-  favourites: ['routes', 'list', 'favourites'] as const,
-  pins: ['routes', 'pins'] as const,
-  detail: (routeId: string | undefined) => ['routes', 'detail', routeId] as const,
-  reviews: (routeId: string) => ['routes', 'reviews', routeId] as const,
-};
-
-export function createRouteQueryOptions(api: ApiClient, routeId: string | undefined) {
-  return queryOptions({
-    queryKey: routeKeys.detail(routeId),
-    queryFn: routeId
-      ? ({ signal }) => api.get('/routes/{id}', { path: { id: routeId }, signal })
-      : skipToken,
-  });
-}
+export type { Route, RouteSummary };
 
 /** Idle while `routeId` is undefined. */
 export function useRouteQuery(routeId: string | undefined): UseQueryResult<Route> {
-  return useQuery(createRouteQueryOptions(useApi(), routeId));
-}
+  const api = useApi();
+  const queryClient = useQueryClient();
 
-/** Rewrites the cached lists under `queryKey` that contain the route, and leaves the others alone. */
-export function updateRouteLists(
-  queryClient: QueryClient,
-  routeId: string,
-  updateItems: (items: RouteSummary[]) => RouteSummary[],
-  queryKey: readonly string[] = routeKeys.lists,
-): void {
-  const lists = queryClient.getQueriesData<InfiniteData<Page<RouteSummary>>>({ queryKey });
-  for (const [listKey, data] of lists) {
-    if (data?.pages.some(page => page.items.some(item => item.id === routeId))) {
-      // Keeping the timestamp keeps the list's age, by which the latest search is identified.
-      const updatedAt = queryClient.getQueryState(listKey)?.dataUpdatedAt;
-      queryClient.setQueryData(listKey, updatePageItems(data, updateItems), { updatedAt });
+  async function fetchRoute(id: string, signal: AbortSignal) {
+    try {
+      return await api.get('/routes/{id}', { path: { id }, signal });
+    } catch (error) {
+      if (isNotFoundError(error)) {
+        removeListedRoute(queryClient, id);
+      }
+      throw error;
     }
   }
+
+  return useQuery({
+    queryKey: routeKeys.detail(routeId),
+    queryFn: routeId ? ({ signal }) => fetchRoute(routeId, signal) : skipToken,
+    initialData: () => getSavedRoute(queryClient, routeId)?.route,
+    initialDataUpdatedAt: 0,
+  });
 }
 
-export function useRouteUpdate(
-  routeId: string,
-): (changes: Schemas['RouteUpdate']) => Promise<void> {
+interface RouteOrSummary extends Pick<UseQueryResult<Route>, 'error' | 'refetch'> {
+  data: Route | RouteSummary | undefined;
+  details: Route | undefined;
+}
+
+/** Until the route has loaded, and when it cannot, `data` is its summary from a cached list. */
+export function useRouteOrSummary(routeId: string): RouteOrSummary {
+  const queryClient = useQueryClient();
+  const { data: details, error, refetch } = useRouteQuery(routeId);
+  const findSummary = () => (details ? undefined : findListedRoute(queryClient, routeId));
+  const summary = useSyncExternalStore(
+    useCallback(listener => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)), [queryClient]),
+    findSummary,
+  );
+  return { data: details ?? summary, details, error, refetch };
+}
+
+export function useRouteUpdate(routeId: string): (changes: Schemas['RouteUpdate']) => Promise<void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return async body => {
@@ -78,7 +73,7 @@ export function useRouteDeletion(routeId: string): UseMutationResult<unknown, Er
   return useMutation({
     mutationFn: () => api.delete('/routes/{id}', { path: { id: routeId } }),
     onSuccess() {
-      updateRouteLists(queryClient, routeId, items => items.filter(item => item.id !== routeId));
+      removeListedRoute(queryClient, routeId);
       void queryClient.invalidateQueries();
     },
   });

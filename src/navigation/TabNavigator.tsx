@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { RecordingIndicator } from '../components/record/RecordingIndicator';
 import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
+import { useSavedRoutesSync } from '../hooks/useSavedRoutesSync';
 import { useRefusalToasts } from '../hooks/useUploads';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
@@ -28,6 +29,7 @@ export function TabNavigator(): ReactElement {
   useIncomingLinks();
   useRecoveryPrompt();
   useRefusalToasts();
+  useSavedRoutesSync();
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="Discover" component={DiscoverScreen} />

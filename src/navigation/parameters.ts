@@ -28,6 +28,10 @@ export type SignedInParameters = {
 
   // Routes
   Route: { routeId: string };
+  RouteMap: { routeId: string };
+  RouteReviews: { routeId: string };
+  WriteReview: { routeId: string };
+  EditRoute: { routeId: string };
   Favourites: undefined;
 
   // Walks

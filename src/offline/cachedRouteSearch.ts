@@ -1,6 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { getPageItems } from '../api/pagination';
-import { routeKeys, type RouteSummary } from '../api/routes';
+import { routeKeys, type RouteSummary } from '../api/routeCache';
 import type { Page } from '../api/types';
 import { countActiveFilters, type RouteFilters } from '../runtime/routeFilters';
 import { measureDistanceM, type Coordinate } from '../utils/geometry';

@@ -2,6 +2,7 @@ import type { ApiClient } from '../api/client';
 import type { Services } from '../services';
 import type { UploadPart } from '../services/files';
 import { createPostUploadHandler, type PostUpload } from './postUpload';
+import { createReviewUploadHandler, type ReviewUpload } from './reviewUpload';
 import { createRouteUploadHandler, type RouteUpload } from './routeUpload';
 import { createUploadQueue } from './uploadQueue';
 import type { UploadContext, UploadItem, UploadQueue } from './uploadTypes';
@@ -13,6 +14,7 @@ const PHOTO_TIMEOUT_MS = 60_000;
 /** Payloads are stored on disk: a change to one needs a new format version in uploadStorage.ts. */
 export interface UploadPayloads {
   post: PostUpload;
+  review: ReviewUpload;
   route: RouteUpload;
   walk: WalkUpload;
 }
@@ -39,6 +41,7 @@ export function createUserUploadQueue(
     sendPhoto: (id, part) => sendPhoto(context.api, id, part),
     handlers: {
       post: createPostUploadHandler(context),
+      review: createReviewUploadHandler(context),
       route: createRouteUploadHandler(context),
       walk: createWalkUploadHandler(context),
     },

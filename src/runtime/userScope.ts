@@ -11,6 +11,7 @@ import { clearPersistedQueries, persistQueries, restoreQueries } from '../offlin
 import { clearQueuedRecording } from '../offline/saveRecordedWalk';
 import { createUserUploadQueue, type UserUploadQueue } from '../offline/userUploadQueue';
 import { createRecorder } from '../recording/createRecorder';
+import { createSavedRoutes, type SavedRoutes } from '../offline/savedRoutes';
 import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
 import type { Recorder } from '../recording/recorderTypes';
 import { connectRecordingNotification } from '../recording/recordingNotification';
@@ -39,6 +40,7 @@ export interface UserScope {
   uploadQueue: UserUploadQueue;
   onboardingStore: StoreApi<OnboardingState>;
   routeFilterStore: StoreApi<RouteFilters>;
+  savedRoutes: SavedRoutes;
   searchOrigin: SearchOrigin;
   /** Runs at sign-out. Deletes the cache, and keeps whatever the server has not yet received. */
   dispose(): Promise<void>;
@@ -102,6 +104,8 @@ export async function createUserScope(
   const onboardingStore = await loadOnboardingStore(storage, services.permissions);
 
   const routeFilterStore = await loadRouteFilterStore(storage);
+  const savedRoutes = createSavedRoutes({ services, api, queryClient, userDirectory: directory });
+  cleanups.push(savedRoutes.dispose);
 
   const searchOrigin = await loadSearchOrigin(storage, services.permissions, locationWatcher);
   cleanups.push(searchOrigin.dispose);
@@ -119,6 +123,7 @@ export async function createUserScope(
     uploadQueue,
     onboardingStore,
     routeFilterStore,
+    savedRoutes,
     searchOrigin,
     async dispose() {
       await Promise.all(cleanups.map(runCleanup => runCleanup()));

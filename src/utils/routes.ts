@@ -16,3 +16,8 @@ export function formatDistanceAway(route: RouteStart, origin: Coordinate, units:
   const distanceM = Math.max(minDistanceM, measureDistanceM(origin, getRouteStart(route)));
   return `${formatDistance(distanceM, units)} away`;
 }
+
+/** The owner's photos, then the newest reviews'. */
+export function listRoutePhotoUrls(route: { photoUrls: string[]; reviewPhotoUrls: string[] }): string[] {
+  return [...new Set([...route.photoUrls, ...route.reviewPhotoUrls])];
+}

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { isNotFoundError } from '../../api/errors';
 import { ErrorView } from './ErrorView';
 import { MessageView } from './MessageView';
 import { ScrollScreen } from './Screen';
 
-interface QueryViewProps<Data> {
-  query: Pick<UseQueryResult<Data>, 'data' | 'error' | 'refetch'>;
+export interface QueryViewProps<Data> {
+  query: { data: Data | undefined; error: unknown; refetch(): unknown };
   /** The header's title until the data is there. */
   title: string;
   skeleton: ReactNode;

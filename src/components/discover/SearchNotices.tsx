@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { limits } from '../../api/generated/limits';
 import { useUnits } from '../../context/UserScopeContext';
+import { useUploads } from '../../hooks/useUploads';
 import { formatDistance } from '../../utils/formatMeasurements';
 import { Banner } from '../common/Banner';
 import { ConnectionBanner } from '../common/ConnectionBanner';
@@ -15,12 +17,24 @@ interface SearchNoticesProps {
 }
 
 export function SearchNotices({ isRadiusExpanded, style }: SearchNoticesProps): ReactElement {
+  const navigation = useNavigation();
+  // The route may have been removed, which leaves no other way to the draft.
+  const refusedReviews = useUploads('review').filter(upload => upload.status === 'refused');
   const units = useUnits();
   const defaultRadius = formatDistance(limits.routeRadiusM.default, units, 0);
   const expandedRadius = formatDistance(limits.routeRadiusM.expanded, units, 0);
   return (
     <>
       <ConnectionBanner contentName="routes" style={style} />
+      {refusedReviews.map(({ id, payload: { routeId, routeName } }) => (
+        <Banner
+          key={id}
+          tone="danger"
+          message={`Your review of ${routeName} wasn’t uploaded.`}
+          action={{ label: 'View', onPress: () => navigation.navigate('Route', { routeId }) }}
+          style={style}
+        />
+      ))}
       {isRadiusExpanded && (
         <Banner
           tone="accent"
