@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
-import { getPageItems, updatePageItems } from './pagination';
+import { updateListedItems } from './listCache';
+import { getPageItems } from './pagination';
 import type { Page, Schemas } from './types';
 
 export type Route = Schemas['Route'];
@@ -37,40 +38,38 @@ export function getSavedRoute(
   return queryClient.getQueryData(routeKeys.saved(routeId));
 }
 
-export function findListedRoute(queryClient: QueryClient, routeId: string): RouteSummary | undefined {
+export function findListedRoute(
+  queryClient: QueryClient,
+  routeId: string,
+): RouteSummary | undefined {
   return queryClient
     .getQueriesData<RoutePages>({ queryKey: routeKeys.lists })
     .flatMap(([, data]) => getPageItems(data))
     .find(route => route.id === routeId);
 }
 
-/** Rewrites only the lists that contain the route, because each rewrite is written to storage. */
-function updateRouteLists(
+function updateListedRoute(
   queryClient: QueryClient,
   routeId: string,
-  updateItems: (items: RouteSummary[]) => RouteSummary[],
+  updateRoute: (route: RouteSummary) => RouteSummary | null,
 ): void {
-  for (const [key, data] of queryClient.getQueriesData<RoutePages>({ queryKey: routeKeys.lists })) {
-    if (getPageItems(data).some(route => route.id === routeId)) {
-      // Keeping the timestamp keeps the list's age, by which the latest search is identified.
-      const updatedAt = queryClient.getQueryState(key)?.dataUpdatedAt;
-      queryClient.setQueryData(key, updatePageItems(data, updateItems), { updatedAt });
-    }
-  }
+  updateListedItems(queryClient, routeKeys.lists, route => route.id === routeId, updateRoute);
 }
 
 export function removeListedRoute(queryClient: QueryClient, routeId: string): void {
-  updateRouteLists(queryClient, routeId, items => items.filter(item => item.id !== routeId));
+  updateListedRoute(queryClient, routeId, () => null);
 }
 
-export function cacheFavourite(queryClient: QueryClient, routeId: string, isFavourite: boolean): void {
+export function cacheFavourite(
+  queryClient: QueryClient,
+  routeId: string,
+  isFavourite: boolean,
+): void {
   queryClient.setQueryData<Route>(
     routeKeys.detail(routeId),
     route => route && { ...route, isFavourite },
   );
-  updateRouteLists(queryClient, routeId, items =>
-    items.map(item => (item.id === routeId ? { ...item, isFavourite } : item)),
-  );
+  updateListedRoute(queryClient, routeId, route => ({ ...route, isFavourite }));
 }
 
 /**

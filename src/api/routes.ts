@@ -10,7 +10,14 @@ import {
 import { useCallback, useSyncExternalStore } from 'react';
 import { useApi } from '../context/UserScopeContext';
 import { isNotFoundError } from './errors';
-import { findListedRoute, getSavedRoute, removeListedRoute, routeKeys, type Route, type RouteSummary } from './routeCache';
+import {
+  findListedRoute,
+  getSavedRoute,
+  removeListedRoute,
+  routeKeys,
+  type Route,
+  type RouteSummary,
+} from './routeCache';
 import type { Schemas } from './types';
 
 export type { Route, RouteSummary };
@@ -50,13 +57,18 @@ export function useRouteOrSummary(routeId: string): RouteOrSummary {
   const { data: details, error, refetch } = useRouteQuery(routeId);
   const findSummary = () => (details ? undefined : findListedRoute(queryClient, routeId));
   const summary = useSyncExternalStore(
-    useCallback(listener => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)), [queryClient]),
+    useCallback(
+      listener => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
+      [queryClient],
+    ),
     findSummary,
   );
   return { data: details ?? summary, details, error, refetch };
 }
 
-export function useRouteUpdate(routeId: string): (changes: Schemas['RouteUpdate']) => Promise<void> {
+export function useRouteUpdate(
+  routeId: string,
+): (changes: Schemas['RouteUpdate']) => Promise<void> {
   const api = useApi();
   const queryClient = useQueryClient();
   return async body => {

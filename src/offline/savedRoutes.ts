@@ -59,7 +59,10 @@ export function createSavedRoutes(options: SavedRoutesOptions): SavedRoutes {
         const name = getPhotoFileName(url, size);
         try {
           if (!photoPathStore.getState()[name] && !isDisposed) {
-            await files.downloadFile(resolvePhotoUrl(apiUrl, url, size), `${photoDirectory}/${name}`);
+            await files.downloadFile(
+              resolvePhotoUrl(apiUrl, url, size),
+              `${photoDirectory}/${name}`,
+            );
           }
           photoFileNames.push(name);
         } catch {
@@ -81,12 +84,18 @@ export function createSavedRoutes(options: SavedRoutesOptions): SavedRoutes {
   async function saveRoute(routeId: string) {
     const queryKey = routeKeys.saved(routeId);
     const ageMs = Date.now() - (queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0);
-    const isCurrent = getSavedRoute(queryClient, routeId)?.hasAllPhotos && ageMs < REFRESH_INTERVAL_MS;
+    const isCurrent =
+      getSavedRoute(queryClient, routeId)?.hasAllPhotos && ageMs < REFRESH_INTERVAL_MS;
     if (isCurrent || isDisposed) {
       return;
     }
     const queryFn = () => downloadRoute(routeId);
-    await queryClient.fetchQuery({ queryKey, queryFn, staleTime: 0, meta: { persistence: 'pinned' } });
+    await queryClient.fetchQuery({
+      queryKey,
+      queryFn,
+      staleTime: 0,
+      meta: { persistence: 'pinned' },
+    });
     photoPathStore.setState(listPhotoPaths(), true);
   }
 

@@ -18,6 +18,9 @@ export function formatDistanceAway(route: RouteStart, origin: Coordinate, units:
 }
 
 /** The owner's photos, then the newest reviews'. */
-export function listRoutePhotoUrls(route: { photoUrls: string[]; reviewPhotoUrls: string[] }): string[] {
+export function listRoutePhotoUrls(route: {
+  photoUrls: string[];
+  reviewPhotoUrls: string[];
+}): string[] {
   return [...new Set([...route.photoUrls, ...route.reviewPhotoUrls])];
 }

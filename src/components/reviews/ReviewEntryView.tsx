@@ -21,7 +21,11 @@ export function ReviewEntryView({ entry }: { entry: ReviewEntry }): ReactElement
   if ('payload' in entry) {
     return <QueuedReview upload={entry} />;
   }
-  return entry.author?.id === userId ? <OwnReview review={entry} /> : <OtherReview review={entry} />;
+  return entry.author?.id === userId ? (
+    <OwnReview review={entry} />
+  ) : (
+    <OtherReview review={entry} />
+  );
 }
 
 function OtherReview({ review }: { review: Review }): ReactElement {
@@ -42,7 +46,10 @@ interface Removal {
 }
 
 /** Edit, and a confirmed removal. */
-function useOwnMenuItems(routeId: string, { label, message, remove }: Removal): [MenuItem, MenuItem] {
+function useOwnMenuItems(
+  routeId: string,
+  { label, message, remove }: Removal,
+): [MenuItem, MenuItem] {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const showToast = useToast();

@@ -19,13 +19,15 @@ import { REVIEW_TAG_OPTIONS } from '../routes/routeOptions';
 import { PhotoField } from '../uploads/PhotoField';
 import { StarField } from './Stars';
 
-export type ReviewValues = Pick<ReviewUpload, 'rating' | 'text' | 'tags'> & { photos: DraftPhoto[] };
+export type ReviewValues = Pick<ReviewUpload, 'rating' | 'text' | 'tags'> & {
+  photos: DraftPhoto[];
+};
 
 const EMPTY_REVIEW: ReviewValues = { rating: 0, text: '', tags: [], photos: [] };
 
 const reviewSchema = Joi.object<ReviewValues>({
   rating: Joi.number().min(limits.rating.min).messages({ 'number.min': 'Choose a star rating.' }),
-  text: createTextSchema({ max: limits.reviewText.maxLength }),
+  text: createTextSchema(limits.reviewText),
   tags: Joi.array(),
   photos: Joi.array(),
 });
@@ -45,7 +47,12 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
     defaultValues: initialValues ?? EMPTY_REVIEW,
     async onSubmit({ photos, ...review }) {
       const payload = { ...review, routeId, routeName };
-      await uploadQueue.enqueue({ id: getReviewUploadId(routeId), kind: 'review', payload, photos });
+      await uploadQueue.enqueue({
+        id: getReviewUploadId(routeId),
+        kind: 'review',
+        payload,
+        photos,
+      });
       liftDiscardGuard();
       navigation.goBack();
     },
@@ -60,7 +67,10 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
       kind="modal"
       title={initialValues ? 'Edit review' : 'Write review'}
       footer={
-        <SubmitButton label={initialValues ? 'Save review' : 'Post review'} submission={submission} />
+        <SubmitButton
+          label={initialValues ? 'Save review' : 'Post review'}
+          submission={submission}
+        />
       }
     >
       <Column gap="sm">

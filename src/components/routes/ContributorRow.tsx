@@ -14,6 +14,10 @@ interface ContributorRowProps {
 /** The publisher of a route or the author of a review. */
 export function ContributorRow({ contributor, ...rowProps }: ContributorRowProps): ReactElement {
   return (
-    <PersonRow {...rowProps} person={contributor ?? FORMER_MEMBER} opensProfile={contributor !== null} />
+    <PersonRow
+      {...rowProps}
+      person={contributor ?? FORMER_MEMBER}
+      opensProfile={contributor !== null}
+    />
   );
 }

@@ -33,7 +33,12 @@ export function RouteLayout({ route, children }: RouteLayoutProps): ReactElement
   return (
     <>
       <Row style={[styles.header, isMapCovered && styles.solidHeader, { height: headerHeight }]}>
-        <IconButton variant={buttonVariant} icon="arrow-left" label="Back" onPress={navigation.goBack} />
+        <IconButton
+          variant={buttonVariant}
+          icon="arrow-left"
+          label="Back"
+          onPress={navigation.goBack}
+        />
         <Column isFlexible style={styles.title}>
           {isMapCovered && (
             <Text variant="subheading" numberOfLines={1}>

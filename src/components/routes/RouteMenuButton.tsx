@@ -30,7 +30,8 @@ export function RouteMenuButton({ route, variant }: RouteMenuButtonProps): React
   async function unpublishRoute() {
     const isConfirmed = await requestConfirmation({
       title: 'Unpublish this route?',
-      message: 'It will leave Discover and its reviews will be deleted. Your walk stays in My walks.',
+      message:
+        'It will leave Discover and its reviews will be deleted. Your walk stays in My walks.',
       confirmLabel: 'Unpublish',
       isDestructive: true,
     });
@@ -52,7 +53,12 @@ export function RouteMenuButton({ route, variant }: RouteMenuButtonProps): React
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('EditRoute', parameters),
     },
-    { label: 'Unpublish route', icon: 'eye-off-outline', isDestructive: true, onPress: unpublishRoute },
+    {
+      label: 'Unpublish route',
+      icon: 'eye-off-outline',
+      isDestructive: true,
+      onPress: unpublishRoute,
+    },
   ];
   const items: MenuItem[] = [
     {

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import type { Route, RouteSummary } from '../../api/routes';
 import { useUnits } from '../../context/UserScopeContext';
 import { useKnownOrigin } from '../../hooks/useSearchOrigin';
-import { formatDistance, formatElevation, formatEstimatedTime } from '../../utils/formatMeasurements';
+import {
+  formatDistance,
+  formatElevation,
+  formatEstimatedTime,
+} from '../../utils/formatMeasurements';
 import { formatDistanceAway } from '../../utils/routes';
 import { ConflictBadge } from '../accessibility/ConflictBadge';
 import { Badge } from '../common/Badge';

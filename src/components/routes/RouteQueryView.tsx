@@ -4,10 +4,15 @@ import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 
 const ROUTE_REMOVED_MESSAGE = 'This route is no longer available.';
 
-type RouteQueryViewProps<Data> = Pick<QueryViewProps<Data>, 'query' | 'children'> & { title?: string };
+type RouteQueryViewProps<Data> = Pick<QueryViewProps<Data>, 'query' | 'children'> & {
+  title?: string;
+};
 
 /** The loading, error and removed states of every screen about one route. */
-export function RouteQueryView<Data>({ title = 'Route', ...props }: RouteQueryViewProps<Data>): ReactElement {
+export function RouteQueryView<Data>({
+  title = 'Route',
+  ...props
+}: RouteQueryViewProps<Data>): ReactElement {
   const skeleton = (
     <Skeleton>
       <SkeletonBlock height={240} />
@@ -17,5 +22,12 @@ export function RouteQueryView<Data>({ title = 'Route', ...props }: RouteQueryVi
       <SkeletonBlock height={120} />
     </Skeleton>
   );
-  return <QueryView {...props} title={title} skeleton={skeleton} removedMessage={ROUTE_REMOVED_MESSAGE} />;
+  return (
+    <QueryView
+      {...props}
+      title={title}
+      skeleton={skeleton}
+      removedMessage={ROUTE_REMOVED_MESSAGE}
+    />
+  );
 }

@@ -42,7 +42,10 @@ export function RouteSections({ route }: { route: Route }): ReactElement {
 }
 
 function TagCounts({ tagCounts }: Pick<Route, 'tagCounts'>): ReactElement | null {
-  const tags = REVIEW_TAG_OPTIONS.map(option => ({ ...option, count: tagCounts[option.value] ?? 0 }))
+  const tags = REVIEW_TAG_OPTIONS.map(option => ({
+    ...option,
+    count: tagCounts[option.value] ?? 0,
+  }))
     .filter(tag => tag.count > 0)
     .sort((first, second) => second.count - first.count);
   return tags.length === 0 ? null : (

@@ -40,6 +40,7 @@ const createAttributeRules = (schema: Joi.Schema) => ({
   surface: schema,
   difficulty: schema,
 });
+export const requiredAttributeRules = createAttributeRules(answerSchema);
 const applyWhen = (switchName: keyof SaveFormValues, schema: Joi.Schema) =>
   Joi.when(switchName, { is: true, then: schema });
 
@@ -54,7 +55,7 @@ export const routeFormSchema = Joi.object<RouteFormValues>({
     requiredMessage: 'Give your route a name.',
   }),
   areaName: areaNameSchema,
-  ...createAttributeRules(answerSchema),
+  ...requiredAttributeRules,
 }).unknown();
 
 export const saveFormSchema = Joi.object<SaveFormValues>({

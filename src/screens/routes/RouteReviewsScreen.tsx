@@ -16,10 +16,16 @@ import { RouteQueryView } from '../../components/routes/RouteQueryView';
 import type { ScreenProps } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
 
-export function RouteReviewsScreen({ navigation, route: { params } }: ScreenProps<'RouteReviews'>): ReactElement {
+export function RouteReviewsScreen({
+  navigation,
+  route: { params },
+}: ScreenProps<'RouteReviews'>): ReactElement {
   const routeQuery = useRouteQuery(params.routeId);
   const { query, entries } = useReviewEntries(params.routeId);
-  const writeAction = { label: 'Write review', onPress: () => navigation.navigate('WriteReview', params) };
+  const writeAction = {
+    label: 'Write review',
+    onPress: () => navigation.navigate('WriteReview', params),
+  };
   return (
     <RouteQueryView query={routeQuery} title="Reviews">
       {route => (
@@ -39,7 +45,9 @@ export function RouteReviewsScreen({ navigation, route: { params } }: ScreenProp
               </Column>
             }
             skeleton={<ReviewsSkeleton />}
-            emptyView={<MessageView icon="star" message={NO_REVIEWS_MESSAGE} action={writeAction} />}
+            emptyView={
+              <MessageView icon="star" message={NO_REVIEWS_MESSAGE} action={writeAction} />
+            }
           />
         </Screen>
       )}

@@ -28,7 +28,9 @@ export function RouteScreen({ navigation, route: { params } }: ScreenProps<'Rout
   if (reviewUpload && isNotFoundError(error)) {
     return (
       <ScrollScreen title={reviewUpload.payload.routeName}>
-        <Text color="textMuted">This route has been removed. Here’s the review that you wrote.</Text>
+        <Text color="textMuted">
+          This route has been removed. Here’s the review that you wrote.
+        </Text>
         <ReviewEntryView entry={reviewUpload} />
       </ScrollScreen>
     );
