@@ -158,8 +158,15 @@ describe('recovery', () => {
     expect(screen.getByLabelText('Distance: 0.30 km')).toBeVisible();
   });
 
+  it('finishes an interrupted walk', async () => {
+    await relaunchAfter('pause');
+    await pressButton('Finish');
+    expect(await screen.findByRole('heading', { name: 'Save walk' })).toBeVisible();
+  });
+
   it('offers to save a walk that was finished but not saved', async () => {
     await relaunchAfter('finish');
-    expect(screen.getByRole('button', { name: 'Save this walk' })).toBeVisible();
+    await pressButton('Save this walk');
+    expect(await screen.findByRole('heading', { name: 'Save walk' })).toBeVisible();
   });
 });
