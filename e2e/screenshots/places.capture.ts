@@ -22,3 +22,21 @@ test('place prompt', async ({ backend, openPhone }) => {
   await expect(phone.getText(/We couldn’t find that place/)).toBeVisible();
   await captureScreen(phone, 'place-not-found');
 });
+
+test('place picker', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await backend.createAccount('Sam') });
+  await phone.openTab('Profile');
+  await phone.pressButton(/Home location/);
+  await phone.pressButton('Home: Search or choose on the map');
+  await captureScreen(phone, 'place-picker-empty');
+
+  await phone.page.getByRole('searchbox', { name: 'Address, park or postcode' }).fill('kaisan');
+  await expect(phone.getText('Kaisaniemenkatu')).toBeVisible();
+  await captureScreen(phone, 'place-picker-results');
+
+  await phone.pressButton(/Kaisaniemenkatu/);
+  await captureScreen(phone, 'place-picker-pin');
+
+  await phone.pressButton('Use this spot');
+  await captureScreen(phone, 'place-field');
+});

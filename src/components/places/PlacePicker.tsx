@@ -80,7 +80,6 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
           <Button
             label="Use this spot"
             isDisabled={!point}
-            isBusy={nameQuery.isLoading}
             onPress={() => point && onConfirm({ label, lat: point.lat, lng: point.lng })}
           />
         </Column>
