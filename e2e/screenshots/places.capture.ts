@@ -30,7 +30,7 @@ test('place picker', async ({ backend, openPhone }) => {
   await phone.pressButton('Home: Search or choose on the map');
   await captureScreen(phone, 'place-picker-empty');
 
-  await phone.page.getByRole('searchbox', { name: 'Address, park or postcode' }).fill('kaisan');
+  await phone.page.getByRole('searchbox', { name: 'Address or postcode' }).fill('kaisan');
   await expect(phone.getText('Kaisaniemenkatu')).toBeVisible();
   await captureScreen(phone, 'place-picker-results');
 

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
 
-const PIN = { lat: 60.175, lng: 24.945 };
+const PIN = { lat: 60.1752, lng: 24.9431 };
 
 async function openPicker() {
   const api = await startTestApi();
@@ -17,7 +17,7 @@ const findField = value => screen.findByRole('button', { name: `Home: ${value}` 
 
 it('takes a place from the search results', async () => {
   await openPicker();
-  await fillField('Address, park or postcode', 'belle');
+  await fillField('Address or postcode', 'belle');
   await pressButton(/Belle Vue Park/);
   await pressButton('Use this spot');
   expect(await findField('Belle Vue Park, Newport')).toBeVisible();
@@ -39,9 +39,9 @@ it('accepts a tapped point that the server has not named', async () => {
   expect(await findField('Pin on the map')).toBeVisible();
 });
 
-it('keeps the previous value when the picker is closed', async () => {
+it('keeps the previous value when the picker is cancelled', async () => {
   const { tapMap } = await openPicker();
   tapMap();
-  await pressButton('Close');
+  await pressButton('Cancel');
   expect(await findField('Search or choose on the map')).toBeVisible();
 });

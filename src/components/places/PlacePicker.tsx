@@ -45,12 +45,12 @@ export function PlacePicker(props: PlacePickerProps): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <Column gap="xs" style={[styles.header, { paddingTop: insets.top + spacing.sm }]}>
         <Row gap="xs" style={styles.titleRow}>
-          <IconButton icon="close" label="Close" onPress={onClose} />
+          <IconButton icon="close" label="Cancel" onPress={onClose} />
           <Text variant="heading" role="heading" numberOfLines={1} style={styles.flexible}>
             {title}
           </Text>
         </Row>
-        <SearchField placeholder="Address, park or postcode" {...search.fieldProps} />
+        <SearchField placeholder="Address or postcode" {...search.fieldProps} />
       </Column>
       <View style={styles.flexible}>
         <PointMap point={point} icon={icon} initialCenter={origin} onPick={pickPoint} />
