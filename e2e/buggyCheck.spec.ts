@@ -31,7 +31,9 @@ test('steps on a route marked step-free reach its publisher, its card and its de
   ]) {
     await publisher.page.getByRole('radiogroup', { name: group }).getByText(choice).click();
   }
-  await expect(publisher.getText(/marked this route step-free, but the map shows steps/)).toBeVisible();
+  await expect(
+    publisher.getText(/marked this route step-free, but the map shows steps/),
+  ).toBeVisible();
   const published = publisher.page.waitForResponse(/\/routes$/);
   await publisher.pressButton('Publish route');
   await published;

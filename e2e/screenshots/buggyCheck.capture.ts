@@ -14,7 +14,7 @@ for (const [name, searchText] of [
     await expect(phone.getText('Buggy check')).toBeVisible();
     await captureScreen(phone, `buggy-check-${name}-markers`);
 
-    await phone.getText('Buggy check').evaluate(title => title.scrollIntoView({ block: 'center' }));
+    await phone.getText('Surface').evaluate(title => title.scrollIntoView({ block: 'center' }));
     await captureScreen(phone, `buggy-check-${name}`);
   });
 }

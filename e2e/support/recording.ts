@@ -4,6 +4,7 @@ import { buildRouteLine } from '../../src/recording/routeLine';
 import { decodeTrack, type EncodedTrack } from '../../src/utils/geometry';
 import type { Backend } from './backend';
 import type { Phone, PhoneOptions } from './phone';
+import { findSampleRoute } from './sampleRoutes';
 
 /** Moves the phone along legs from where it is, and advances its clock. */
 export async function walkLegs(phone: Phone, legs: TrackLeg[]) {
@@ -58,9 +59,7 @@ export async function openRouteWithSteps(
 ) {
   await backend.seed();
   const account = await backend.createAccount('Robin');
-  const { lat, lng } = SAMPLE_POSITION;
-  const { items } = await account.api.get('/routes', { query: { lat, lng, q: 'park steps' } });
-  const route = await account.api.get('/routes/{id}', { path: { id: items[0].id } });
+  const route = await findSampleRoute(account, 'park steps');
   const position = { ...SAMPLE_POSITION, lat: route.startLat, lng: route.startLng };
   const phone = await openPhone({
     account,

@@ -28,9 +28,9 @@ export function RouteSections({ route }: { route: Route }): ReactElement {
           message="Part of this route is hidden to protect a family’s home. The distance is for the whole walk."
         />
       )}
+      <BuggyCheckSection route={route} />
       <PhotoStrip photoUrls={listRoutePhotoUrls(route)} photoSize={124} />
       <TagCounts tagCounts={route.tagCounts} />
-      <BuggyCheckSection route={route} />
       <RouteLinks route={route} />
       <ReviewsSection route={route} />
       <ContributorRow
