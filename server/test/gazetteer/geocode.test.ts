@@ -110,9 +110,12 @@ describe('without Code-Point', () => {
 });
 
 describe('input', () => {
-  test.each(['', ' , ', '%_\\', "'; --", '👶', '12', 'qqqqzzzz'])('"%s" finds nothing', async q => {
-    expect(await searchPlaces(q)).toEqual([]);
-  });
+  test.each(['', ' , ', '%_\\', "'; --", '👶', '𠀀𠀁𠀂', 'constructor x', '12', 'qqqqzzzz'])(
+    '"%s" finds nothing',
+    async q => {
+      expect(await searchPlaces(q)).toEqual([]);
+    },
+  );
 
   test('refuses text above the length limit', async () => {
     await user.api
@@ -141,7 +144,12 @@ describe('reverse lookup', () => {
     expect((await reverseGeocode({ lat: 51.751, lng: -0.334 })).areaName).toBe('St Albans');
   });
 
-  test('names nothing at sea', async () => {
-    expect(await reverseGeocode({ lat: 48, lng: -20 })).toEqual({ areaName: null, label: null });
+  test.each([
+    [48, -20],
+    [90, 0],
+    [-90, 180],
+    [0, -180],
+  ])('names nothing at %d, %d', async (lat, lng) => {
+    expect(await reverseGeocode({ lat, lng })).toEqual({ areaName: null, label: null });
   });
 });
