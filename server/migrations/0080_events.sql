@@ -1,12 +1,13 @@
 -- The API's status is derived from cancelled_at, starts_at and duration_min, so it is never stale.
 CREATE TABLE events (
   id uuid PRIMARY KEY,
-  -- Null once the host's account is purged; the event then stays listed as cancelled.
-  host_id uuid REFERENCES users ON DELETE SET NULL,
+  host_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   title text NOT NULL,
   description text NOT NULL DEFAULT '',
   starts_at timestamptz(3) NOT NULL,
   duration_min integer NOT NULL CHECK (duration_min > 0),
+  -- The meeting point's IANA time zone.
+  time_zone text NOT NULL DEFAULT 'Europe/London',
   meet_lat double precision NOT NULL,
   meet_lng double precision NOT NULL,
   meet_point geography(Point) NOT NULL
@@ -22,8 +23,13 @@ CREATE TABLE events (
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
 CREATE INDEX events_meet_point_index ON events USING gist (meet_point) WHERE NOT hidden;
+CREATE INDEX events_start_index ON events (starts_at, id) WHERE NOT hidden;
 CREATE INDEX events_host_index ON events (host_id, starts_at);
 CREATE INDEX events_route_index ON events (route_id) WHERE route_id IS NOT NULL;
+
+CREATE FUNCTION is_event_active(event events) RETURNS boolean LANGUAGE sql STABLE
+RETURN event.cancelled_at IS NULL
+  AND event.starts_at + make_interval(mins => event.duration_min) > now();
 
 CREATE TABLE attendance (
   event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
@@ -32,6 +38,14 @@ CREATE TABLE attendance (
   PRIMARY KEY (event_id, user_id)
 );
 CREATE INDEX attendance_user_index ON attendance (user_id);
+
+-- Users whom the host removed, and who therefore cannot join again.
+CREATE TABLE attendance_removals (
+  event_id uuid NOT NULL REFERENCES events ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  PRIMARY KEY (event_id, user_id)
+);
+CREATE INDEX attendance_removals_user_index ON attendance_removals (user_id);
 
 CREATE FUNCTION refresh_going_counts(event_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN

@@ -11,6 +11,7 @@ import { startJobQueue } from './jobs/jobQueue.js';
 import { createLogger } from './logger.js';
 import { createSmtpMailer, type Mailer } from './mail/mailer.js';
 import { createRealtime } from './realtime/realtime.js';
+import { startNotificationDispatcher } from './resources/notifications/dispatcher.js';
 import { createFileStorage, type MediaStorage } from './storage/mediaStorage.js';
 
 export interface ServerOptions extends AppOptions {
@@ -64,11 +65,13 @@ export async function startServer(
   const httpServer = createHttpServer(createApp(dependencies, options));
   realtime.attach(httpServer);
   await once(httpServer.listen(config.port, config.host), 'listening');
+  const notificationDispatcher = startNotificationDispatcher(dependencies);
 
   return {
     port: (httpServer.address() as AddressInfo).port,
     dependencies,
     async stop() {
+      await notificationDispatcher.stop();
       await dependencies.jobQueue.stop();
       await realtime.close();
       await pool.end();

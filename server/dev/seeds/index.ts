@@ -1,6 +1,7 @@
 import type { Dependencies } from '../../src/dependencies.js';
 import { importSampleRegion } from '../sampleRegion.js';
 import { insertSampleCommunity } from './community.js';
+import { insertSampleEvents } from './events.js';
 import { insertSampleReviews } from './reviews.js';
 import { insertSampleRoutes } from './routes.js';
 import { insertSeedUsers, seedUsers } from './users.js';
@@ -21,6 +22,7 @@ export const contentSeeds: Record<string, Seed> = {
   users: ({ database }) => insertSeedUsers(database),
   routes: insertSampleRoutes,
   reviews: insertSampleReviews,
+  events: insertSampleEvents,
   community: insertSampleCommunity,
 };
 

@@ -58,7 +58,5 @@ export function isCommentVisible(viewerId: string, table = 'comments'): Predicat
 }
 
 export function isEventVisible(viewerId: string, table = 'events'): Predicate {
-  const hostId = `${table}.hostId`;
-  return sql`(${isNotHidden(table)}
-    AND ${sql.ref(hostId)} IS NOT NULL AND ${isUserVisible(viewerId, hostId)})`;
+  return sql`(${isNotHidden(table)} AND ${isUserVisible(viewerId, `${table}.hostId`)})`;
 }

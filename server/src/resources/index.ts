@@ -1,9 +1,11 @@
 import type { Operation } from '../http/defineOperation.js';
 import { aboutOperations } from './about/router.js';
 import { accountDeletionOperations } from './accountDeletion/router.js';
+import { attendanceOperations } from './attendance/router.js';
 import { authOperations } from './auth/router.js';
 import { blockOperations } from './blocks/router.js';
 import { commentOperations } from './comments/router.js';
+import { eventOperations } from './events/router.js';
 import { favouriteOperations } from './favourites/router.js';
 import { feedOperations } from './feed/router.js';
 import { followOperations } from './follows/router.js';
@@ -11,6 +13,7 @@ import { geocodeOperations } from './geocode/router.js';
 import { healthOperations } from './health/router.js';
 import { meOperations } from './me/router.js';
 import { mediaOperations } from './media/router.js';
+import { notificationOperations } from './notifications/router.js';
 import { postOperations } from './posts/router.js';
 import { reportOperations } from './reports/router.js';
 import { reviewOperations } from './reviews/router.js';
@@ -24,9 +27,11 @@ import { walkOperations } from './walks/router.js';
 export const operations: Operation[] = [
   ...aboutOperations,
   ...accountDeletionOperations,
+  ...attendanceOperations,
   ...authOperations,
   ...blockOperations,
   ...commentOperations,
+  ...eventOperations,
   ...favouriteOperations,
   ...feedOperations,
   ...followOperations,
@@ -34,6 +39,7 @@ export const operations: Operation[] = [
   ...healthOperations,
   ...meOperations,
   ...mediaOperations,
+  ...notificationOperations,
   ...postOperations,
   ...reportOperations,
   ...reviewOperations,

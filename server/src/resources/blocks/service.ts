@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { createFieldError, createNotFoundError } from '../../http/errors.js';
+import { emitAttendanceChanges, separateAttendance } from '../attendance/service.js';
 import { lockUserPair } from '../users/lockUserPair.js';
 
 /** Stores the block and ends every relationship between the two users. */
@@ -17,7 +18,7 @@ export async function blockUser(context: ViewerContext, blockedId: string): Prom
     .where('isActive', '=', true)
     .executeTakeFirstOrThrow(() => createNotFoundError('profile'));
 
-  await database.transaction().execute(async transaction => {
+  const eventIds = await database.transaction().execute(async transaction => {
     await lockUserPair(transaction, [blockerId, blockedId]);
     await transaction
       .insertInto('blocks')
@@ -31,5 +32,7 @@ export async function blockUser(context: ViewerContext, blockedId: string): Prom
           IN ((${blockerId}, ${blockedId}), (${blockedId}, ${blockerId}))`,
       )
       .execute();
+    return separateAttendance(transaction, blockerId, blockedId);
   });
+  await emitAttendanceChanges(context, eventIds);
 }
