@@ -126,7 +126,11 @@ export function insertSampleEvents({ database }: Dependencies): Promise<void> {
     await transaction
       .updateTable('notifications')
       .set({ dispatchedAt: new Date(), deliveredAt: new Date() })
-      .where('userId', 'in', Object.values(seedUsers).map(user => user.id))
+      .where(
+        'userId',
+        'in',
+        Object.values(seedUsers).map(user => user.id),
+      )
       .execute();
   });
 }

@@ -1,7 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { createAttendedEvent, createAttendee, getEvent, getTimeFromNow } from '../support/events.js';
-import { createEvent, createRoute, createUser, hideRow, origin, updateRow } from '../support/factories.js';
+import {
+  createAttendedEvent,
+  createAttendee,
+  getEvent,
+  getTimeFromNow,
+} from '../support/events.js';
+import {
+  createEvent,
+  createRoute,
+  createUser,
+  hideRow,
+  origin,
+  updateRow,
+} from '../support/factories.js';
 import { useTestServer } from '../support/testServer.js';
 
 const server = useTestServer();
@@ -116,7 +128,9 @@ describe('editing', () => {
 
     const { body } = await patchEvent(host, event, { capacity: 2 });
 
-    expect(body.fields).toEqual({ capacity: '3 people are going, so the capacity can’t be lower.' });
+    expect(body.fields).toEqual({
+      capacity: '3 people are going, so the capacity can’t be lower.',
+    });
   });
 
   test('refuses to move the start into the past', async () => {

@@ -39,7 +39,9 @@ test('an offline attendee gets one notification and one email, though SMTP was d
   inbox.isAvailable = true;
   await receiveEmails(attendee);
 
-  expect(await receiveEmails(attendee)).toMatchObject([{ subject: 'Walk cancelled: Buggy stroll' }]);
+  expect(await receiveEmails(attendee)).toMatchObject([
+    { subject: 'Walk cancelled: Buggy stroll' },
+  ]);
   expect(await listUndelivered(attendee)).toMatchObject([
     { kind: 'event_cancelled', eventId: event.id },
   ]);
@@ -69,14 +71,17 @@ test.each([
   [{ meetLat: 51.46, meetLng: -2.61 }, ['event_meeting_point_changed']],
   [{ durationMin: 90, meetLabel: 'Café' }, ['event_time_and_meeting_point_changed']],
   [{ title: 'Ducks', meetLabel: 'Park gate' }, []],
-])('an edit (case %#) notifies and emails only about time or place', async (changes, expectedKinds) => {
-  const { host, attendee, event } = await createAttendedEvent(server);
+])(
+  'an edit (case %#) notifies and emails only about time or place',
+  async (changes, expectedKinds) => {
+    const { host, attendee, event } = await createAttendedEvent(server);
 
-  await host.api.patch(`/events/${event.id}`).send(changes).expect(200);
+    await host.api.patch(`/events/${event.id}`).send(changes).expect(200);
 
-  expect(await listNotificationKinds(attendee)).toEqual(expectedKinds);
-  expect(await receiveEmails(attendee)).toHaveLength(expectedKinds.length);
-});
+    expect(await listNotificationKinds(attendee)).toEqual(expectedKinds);
+    expect(await receiveEmails(attendee)).toHaveLength(expectedKinds.length);
+  },
+);
 
 test.each([
   ['2037-10-25T00:30:00Z', '25 October at 01:30 BST'],
@@ -111,7 +116,9 @@ test('changing one preference keeps the others', async () => {
   const { api } = await createUser(server);
   await api.patch('/me/notification-preferences').send({ reminderLeadMin: null });
 
-  const { body } = await api.patch('/me/notification-preferences').send({ isJoinAlertEnabled: false });
+  const { body } = await api
+    .patch('/me/notification-preferences')
+    .send({ isJoinAlertEnabled: false });
 
   expect(body).toMatchObject({ reminderLeadMin: null, isJoinAlertEnabled: false });
 });

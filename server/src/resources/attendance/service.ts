@@ -103,7 +103,11 @@ async function deleteAttendanceByHost(transaction: Database, hostId: string, use
   const rows = await transaction
     .deleteFrom('attendance')
     .where('userId', '=', userId)
-    .where('eventId', 'in', transaction.selectFrom('events').select('id').where('hostId', '=', hostId))
+    .where(
+      'eventId',
+      'in',
+      transaction.selectFrom('events').select('id').where('hostId', '=', hostId),
+    )
     .returning('eventId')
     .execute();
   return rows.map(row => row.eventId);

@@ -71,7 +71,12 @@ export async function lockVisibleEvent(
   eventId: string,
 ): Promise<EventSummaryRow> {
   // A separate statement, so that the read's snapshot includes the lock's previous holder.
-  await transaction.selectFrom('events').select('id').where('id', '=', eventId).forNoKeyUpdate().execute();
+  await transaction
+    .selectFrom('events')
+    .select('id')
+    .where('id', '=', eventId)
+    .forNoKeyUpdate()
+    .execute();
   return requireVisibleEvent(transaction, viewerId, eventId);
 }
 

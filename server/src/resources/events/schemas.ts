@@ -61,7 +61,9 @@ const eventFieldsSchema = z.object({
   description: createTextSchema('Description', limits.eventDescription).optional(),
   startsAt: timestampSchema,
   durationMin: z
-    .int(`An event lasts from ${eventDurationMin.min} minutes to ${eventDurationMin.max / 60} hours.`)
+    .int(
+      `An event lasts from ${eventDurationMin.min} minutes to ${eventDurationMin.max / 60} hours.`,
+    )
     .min(eventDurationMin.min)
     .max(eventDurationMin.max),
   meetLat: latitudeSchema,

@@ -12,7 +12,8 @@ const FOOTER = 'You can turn these emails off in Pramble, under Profile, then No
 
 function composeEmail(config: Config, notification: NotificationRow) {
   const { title, body } = describeNotification(notification);
-  const link = notification.eventId && `See it in Pramble: ${getShareUrl(config, notification.eventId)}`;
+  const link =
+    notification.eventId && `See it in Pramble: ${getShareUrl(config, notification.eventId)}`;
   return {
     subject: notification.title ? `${title}: ${notification.title}` : title,
     text: [body, link, FOOTER].filter(Boolean).join('\n\n'),

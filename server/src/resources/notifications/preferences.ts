@@ -12,7 +12,12 @@ const DEFAULT_PREFERENCES: Preferences = {
 export async function getPreferences(database: Database, userId: string): Promise<Preferences> {
   const preferences = await database
     .selectFrom('notificationPreferences')
-    .select(['isChangeAlertEnabled', 'isChangeEmailEnabled', 'isJoinAlertEnabled', 'reminderLeadMin'])
+    .select([
+      'isChangeAlertEnabled',
+      'isChangeEmailEnabled',
+      'isJoinAlertEnabled',
+      'reminderLeadMin',
+    ])
     .where('userId', '=', userId)
     .executeTakeFirst();
   return preferences ?? DEFAULT_PREFERENCES;
