@@ -25,7 +25,7 @@ describe('joining', () => {
     expect(body).toMatchObject({ goingCount: 1, isGoing: true, attendees: [{ id: attendee.id }] });
   });
 
-  test('a full event works once someone leaves', async () => {
+  test('a full event is possible again once someone leaves', async () => {
     const { attendee, event } = await createAttendedEvent(server, { capacity: 2 });
     await createAttendee(server, event);
 

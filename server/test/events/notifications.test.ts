@@ -1,6 +1,5 @@
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { startSmtpInbox } from '../../dev/smtpInbox.js';
-import { withdrawFromEvents } from '../../src/resources/events/service.js';
 import {
   createAttendedEvent,
   createAttendee,
@@ -158,8 +157,8 @@ describe('moderation', () => {
 
 describe('account deletion', () => {
   async function deleteAccount(user) {
-    await withdrawFromEvents(server.database, user.id);
-    await server.database.deleteFrom('users').where('id', '=', user.id).execute();
+    await user.api.delete('/me').expect(204);
+    await server.runJobs();
   }
 
   test('of the host notifies and emails attendees', async () => {
