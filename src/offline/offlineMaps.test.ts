@@ -1,6 +1,7 @@
 import { createFakeMapService } from '../../dev/map/fakeMapService';
+import { startTestApi, startTestRuntime } from '../../dev/testing/testDevice';
 import { encodeTrack } from '../utils/geometry';
-import { syncOfflineMaps } from './offlineMaps';
+import { ACTIVE_ROUTE_GROUP, syncOfflineMaps } from './offlineMaps';
 
 const TRACK = encodeTrack([
   [
@@ -50,4 +51,13 @@ test('skips a route without a visible track', async () => {
   await syncOfflineMaps(services, 'favourites', [{ id: 'a', ...encodeTrack([]) }]);
 
   expect(await services.map.listOfflineAreaIds()).toEqual([]);
+});
+
+test('releases the followed route when the session ends', async () => {
+  const { device, scope } = await startTestRuntime(await startTestApi());
+  await syncOfflineMaps(device.services, ACTIVE_ROUTE_GROUP, [{ id: 'a', ...TRACK }]);
+
+  await scope.dispose();
+
+  expect(await device.map.listOfflineAreaIds()).toEqual([]);
 });

@@ -4,6 +4,9 @@ import type { OfflineArea } from '../services/map';
 import { expandBounds } from '../utils/bounds';
 import { decodeTrack, getTrackBounds, type EncodedTrack } from '../utils/geometry';
 
+/** The group that holds the route being walked. */
+export const ACTIVE_ROUTE_GROUP = 'active-route';
+
 /** Covers the way from the car park and a wrong turning. */
 const MARGIN_M = 750;
 

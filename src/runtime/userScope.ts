@@ -6,6 +6,7 @@ import type { CurrentUser } from '../api/credentials';
 import { createQueryClient } from '../api/queryClient';
 import type { Session } from '../api/session';
 import type { SendRequest } from '../api/transport';
+import { ACTIVE_ROUTE_GROUP, syncOfflineMaps } from '../offline/offlineMaps';
 import { createPrefixedStorage } from '../offline/prefixedStorage';
 import { clearPersistedQueries, persistQueries, restoreQueries } from '../offline/queryPersistence';
 import { clearQueuedRecording } from '../offline/saveRecordedWalk';
@@ -106,6 +107,9 @@ export async function createUserScope(
   const routeFilterStore = await loadRouteFilterStore(storage);
   const savedRoutes = createSavedRoutes({ services, api, queryClient, userDirectory: directory });
   cleanups.push(savedRoutes.dispose);
+  cleanups.push(() =>
+    syncOfflineMaps(services, ACTIVE_ROUTE_GROUP, []).catch(services.crashReporter.reportError),
+  );
 
   const searchOrigin = await loadSearchOrigin(storage, services.permissions, locationWatcher);
   cleanups.push(searchOrigin.dispose);

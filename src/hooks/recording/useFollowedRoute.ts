@@ -3,7 +3,7 @@ import { isNotFoundError } from '../../api/errors';
 import { useRouteQuery, type Route } from '../../api/routes';
 import { useServices } from '../../context/ServicesContext';
 import { useUserScope } from '../../context/UserScopeContext';
-import { syncOfflineMaps } from '../../offline/offlineMaps';
+import { ACTIVE_ROUTE_GROUP, syncOfflineMaps } from '../../offline/offlineMaps';
 import { decodeTrack, type Track } from '../../utils/geometry';
 import { useRecorderState } from './useRecorder';
 
@@ -44,7 +44,7 @@ export function useFollowedRoute(
   useEffect(() => {
     if (route) {
       // Offline, the download fails and the map shows the tiles that it already has.
-      syncOfflineMaps(services, 'active-route', [route]).catch(() => {});
+      syncOfflineMaps(services, ACTIVE_ROUTE_GROUP, [route]).catch(() => {});
     }
   }, [route, services]);
 

@@ -54,7 +54,7 @@ export function createBasemapStyle(options: BasemapOptions): StyleSpecification 
         // The coastline is accurate to about 100 m, which at street level could put a walk at sea.
         paint: {
           'fill-color': colors.mapWater,
-          'fill-opacity': scaleByZoom({ 10: 1, 13: 0.45, 15: 0.2 }),
+          'fill-opacity': scaleByZoom({ 11: 1, 13: 0.4, 14: 0 }),
         },
       },
       ...(hasLabels ? [{ ...overviewLabels, minzoom: DETAIL_LABEL_MIN_ZOOM }] : []),
