@@ -51,6 +51,10 @@ export function projectOntoLine(
   for (const { from, to, startM, lengthM } of line.edges) {
     const fromX = (from.lng - position.lng) * metresPerDegreeLng;
     const fromY = (from.lat - position.lat) * METRES_PER_DEGREE;
+    // Nearly every edge is out of reach, and recovery projects a whole walk at once.
+    if (fromX * fromX + fromY * fromY > (radiusM + lengthM) ** 2) {
+      continue;
+    }
     const edgeX = (to.lng - from.lng) * metresPerDegreeLng;
     const edgeY = (to.lat - from.lat) * METRES_PER_DEGREE;
     const fraction = Math.min(1, Math.max(0, -(fromX * edgeX + fromY * edgeY) / lengthM ** 2));

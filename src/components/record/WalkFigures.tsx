@@ -11,10 +11,16 @@ import {
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
-function Figure({ label, value }: { label: string; value: string }): ReactElement {
+interface FigureProps {
+  label: string;
+  value: string;
+  variant: 'figure' | 'figureLarge';
+}
+
+function Figure({ label, value, variant }: FigureProps): ReactElement {
   return (
     <Column isFlexible accessible role="group" aria-label={`${label}: ${value}`}>
-      <Text variant="figureLarge" isCentered numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={variant} isCentered numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Text>
       <Text variant="small" color="textMuted" isCentered>
@@ -24,10 +30,23 @@ function Figure({ label, value }: { label: string; value: string }): ReactElemen
   );
 }
 
-export function WalkFigures(): ReactElement {
+/** isCompact puts all three figures in one row. */
+export function WalkFigures({ isCompact = false }: { isCompact?: boolean }): ReactElement {
   const units = useUnits();
   const { distanceM, movingSeconds } = useLiveFigures();
   const distance = formatDistanceValue(distanceM, units, 2);
+  const duration = formatClockDuration(movingSeconds);
+  const pace = formatPace(movingSeconds, distanceM, units);
+
+  if (isCompact) {
+    return (
+      <Row style={styles.details}>
+        <Figure label="Distance" value={`${distance} ${units}`} variant="figure" />
+        <Figure label="Duration" value={duration} variant="figure" />
+        <Figure label={`min/${units}`} value={pace} variant="figure" />
+      </Row>
+    );
+  }
   return (
     <Column>
       <Row
@@ -42,8 +61,8 @@ export function WalkFigures(): ReactElement {
         </Text>
       </Row>
       <Row style={styles.details}>
-        <Figure label="Duration" value={formatClockDuration(movingSeconds)} />
-        <Figure label={`Pace, min/${units}`} value={formatPace(movingSeconds, distanceM, units)} />
+        <Figure label="Duration" value={duration} variant="figureLarge" />
+        <Figure label={`Pace, min/${units}`} value={pace} variant="figureLarge" />
       </Row>
     </Column>
   );

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccessibilityMarkers } from '../../components/accessibility/useAccessibilityMarkers';
 import { IconButton } from '../../components/common/IconButton';
@@ -20,11 +20,15 @@ import { useRecordingPermissions } from '../../hooks/recording/useRecordingPermi
 import type { TabParameters } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
 
+/** On a shorter screen, full-size figures beneath a route's guidance would cover the map. */
+const COMPACT_HEIGHT = 700;
+
 type RecordScreenProps = BottomTabScreenProps<TabParameters, 'Record'>;
 
 /** Renders on a user's action. Only the map and the figures inside it render on a fix. */
 export function RecordScreen({ route, navigation }: RecordScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isShortScreen = useWindowDimensions().height < COMPACT_HEIGHT;
   const status = useRecorderState(state => state.status);
   const permissions = useRecordingPermissions();
   const clearRouteId = useCallback(
@@ -74,7 +78,7 @@ export function RecordScreen({ route, navigation }: RecordScreenProps): ReactEle
         ) : (
           <FloatingCard controls={<WalkControls />}>
             {followedRoute && <RouteGuidance followedRoute={followedRoute} />}
-            <WalkFigures />
+            <WalkFigures isCompact={isShortScreen && followedRoute !== null} />
           </FloatingCard>
         )}
       </View>
