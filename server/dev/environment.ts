@@ -13,8 +13,12 @@ const developmentDefaults = {
 };
 
 /** Precedence: `overrides`, the environment, .env, .env.example, development defaults. */
-export function loadDevelopmentConfig(overrides: NodeJS.ProcessEnv = {}): Config {
+export function loadDevelopmentEnvironment(overrides: NodeJS.ProcessEnv = {}): NodeJS.ProcessEnv {
   const path = ['.env', '.env.example'].map(fileName => join(serverDirectory, fileName));
   const { parsed } = dotenv.config({ path, processEnv: {}, quiet: true });
-  return parseConfig({ ...developmentDefaults, ...parsed, ...process.env, ...overrides });
+  return { ...developmentDefaults, ...parsed, ...process.env, ...overrides };
+}
+
+export function loadDevelopmentConfig(overrides: NodeJS.ProcessEnv = {}): Config {
+  return parseConfig(loadDevelopmentEnvironment(overrides));
 }

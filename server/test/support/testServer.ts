@@ -4,7 +4,8 @@ import { join } from 'node:path';
 import supertest from 'supertest';
 import { afterAll, beforeAll, beforeEach, expect, inject } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
-import { loadDevelopmentConfig } from '../../dev/environment.js';
+import { loadDevelopmentEnvironment } from '../../dev/environment.js';
+import { parseConfig } from '../../src/config.js';
 import type { Dependencies } from '../../src/dependencies.js';
 import { startServer } from '../../src/server.js';
 
@@ -12,6 +13,19 @@ import { startServer } from '../../src/server.js';
 function checkResponse(operation, body) {
   const sentBody = JSON.parse(JSON.stringify(body));
   expect(operation.response.parse(sentBody), operation.operationId).toEqual(sentBody);
+}
+
+export function createTestEnvironment(databaseUrl: string, mediaDirectory: string, overrides = {}) {
+  return loadDevelopmentEnvironment({
+    DATABASE_URL: databaseUrl,
+    // With maxWorkers in vitest.config.ts, keeps the suite below 100 connections.
+    DATABASE_POOL_SIZE: '6',
+    MEDIA_DIRECTORY: mediaDirectory,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    LOG_LEVEL: 'error',
+    ...overrides,
+  });
 }
 
 export function createClient(url: string, accessToken?: string) {
@@ -43,14 +57,7 @@ export function useTestServer(options = {}): TestServer {
   let mediaDirectory;
 
   async function startInstance({ environment = {}, ...serverOptions } = {}) {
-    const config = loadDevelopmentConfig({
-      DATABASE_URL: databaseUrl,
-      MEDIA_DIRECTORY: mediaDirectory,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      LOG_LEVEL: 'error',
-      ...environment,
-    });
+    const config = parseConfig(createTestEnvironment(databaseUrl, mediaDirectory, environment));
     const mailer = { send: async email => void emails.push(email) };
     const instance = await startServer(config, {
       mailer,
