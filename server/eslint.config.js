@@ -1,6 +1,7 @@
 import eslint from '@eslint/js';
 import { defineConfig } from 'eslint/config';
 import typescriptEslint from 'typescript-eslint';
+import packageJson from './package.json' with { type: 'json' };
 
 export default defineConfig(
   { ignores: ['dist/', 'storage/', '.cache/', '**/generated/'] },
@@ -15,6 +16,8 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         {
+          // Production installs no development packages.
+          paths: Object.keys(packageJson.devDependencies),
           patterns: [
             { group: ['**/dev/**', '**/test/**'], message: 'src/ must not import dev/ or test/.' },
           ],

@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
+import { withClient } from '../src/database/connection.js';
 import { migrateDatabase } from '../src/database/migrate.js';
 import { loadDevelopmentConfig } from './environment.js';
 
@@ -18,37 +19,13 @@ function replaceDatabaseName(databaseUrl: string, databaseName: string): string 
 }
 
 /** Runs `text` in the maintenance database of the server that `databaseUrl` names. */
-async function queryServer(databaseUrl: string, text: string, values?: unknown[]) {
-  const client = new pg.Client(replaceDatabaseName(databaseUrl, 'postgres'));
-  try {
-    await client.connect();
-  } catch (error) {
-    const { code, message } = error as NodeJS.ErrnoException;
-    throw new Error(
-      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
-        'Start it and create the role as the README says, or set DATABASE_URL in server/.env.',
-    );
-  }
-  try {
-    return await client.query(text, values);
-  } finally {
-    await client.end();
-  }
-}
-
-async function assertPostgisAvailable(databaseUrl: string): Promise<void> {
-  const text = `SELECT FROM pg_available_extensions WHERE name = 'postgis'`;
-  if ((await queryServer(databaseUrl, text)).rowCount === 0) {
-    throw new Error(
-      `PostGIS is not installed on the PostgreSQL server at ${new URL(databaseUrl).host}. ` +
-        'Install the package for your PostgreSQL version, such as postgresql-15-postgis-3.',
-    );
-  }
+function queryServer(databaseUrl: string, text: string, values?: unknown[]) {
+  const maintenanceUrl = replaceDatabaseName(databaseUrl, 'postgres');
+  return withClient(maintenanceUrl, client => client.query(text, values));
 }
 
 /** Creates the database if it is absent, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
-  await assertPostgisAvailable(databaseUrl);
   const { rowCount } = await queryServer(
     databaseUrl,
     'SELECT FROM pg_database WHERE datname = $1',

@@ -1,7 +1,7 @@
 /** Development entry point: prepares and seeds the database, and prints emails. */
 import type { Mailer } from '../src/mail/mailer.js';
 import { startServer } from '../src/server.js';
-import { stopOnSignal } from '../src/shutdown.js';
+import { exitWithMessage, stopOnSignal } from '../src/shutdown.js';
 import { prepareDatabase } from './databases.js';
 import { loadDevelopmentConfig } from './environment.js';
 import { contentSeeds, referenceSeeds, runSeeds } from './seeds/index.js';
@@ -12,12 +12,6 @@ const consoleMailer: Mailer = {
     console.log(`\nEmail to ${to}: ${subject}\n${text}\n`);
   },
 };
-
-function exitWithMessage(error: NodeJS.ErrnoException): never {
-  const advice = error.code === 'EADDRINUSE' ? '. Stop the other process, or set PORT.' : '';
-  console.error(error.message + advice);
-  process.exit(1);
-}
 
 const config = loadDevelopmentConfig();
 await prepareDatabase(config.databaseUrl).catch(exitWithMessage);

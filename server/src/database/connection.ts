@@ -5,6 +5,30 @@ import type { DB } from './generated/schema.js';
 /** A connection pool or a transaction. Queries name tables and columns in camelCase. */
 export type Database = Kysely<DB>;
 
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** Runs `callback` on one connection. A failure to connect names its cause and the fix. */
+export async function withClient<Result>(
+  databaseUrl: string,
+  callback: (client: pg.Client) => Promise<Result>,
+): Promise<Result> {
+  const client = new pg.Client({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+  });
+  await client.connect().catch(({ code, message }: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${new URL(databaseUrl).host} (${message || code}). ` +
+        'Start it and create the role as the README says, or set DATABASE_URL in server/.env.',
+    );
+  });
+  try {
+    return await callback(client);
+  } finally {
+    await client.end();
+  }
+}
+
 export function createPool(
   databaseUrl: string,
   poolSize: number,
@@ -13,7 +37,10 @@ export function createPool(
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
-    connectionTimeoutMillis: 10_000,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a query to a host that lost power would hold its connection for ever.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // PostGIS cost estimates trigger JIT compilation, which takes longer than the queries.
     options: '-c jit=off',
   });

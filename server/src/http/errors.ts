@@ -46,6 +46,10 @@ export function createFieldError(field: string, message: string): ApiError {
   return new ApiError(400, 'invalid_input', message, { [field]: message });
 }
 
+export function createTooLargeError(): ApiError {
+  return new ApiError(413, 'too_large', 'That is too large to upload.');
+}
+
 export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }

@@ -43,13 +43,25 @@ async function runBatch(
   }
 }
 
+/** pg-boss deadlocks when several instances create a queue at once, so they do it in sequence. */
+async function createQueues(boss: PgBoss, pool: Pool, jobs: Job[]): Promise<void> {
+  const lockClient = await pool.connect();
+  try {
+    await lockClient.query(`SELECT pg_advisory_lock(hashtextextended('create-job-queues', 0))`);
+    await boss.start();
+    for (const { name } of jobs) {
+      await boss.createQueue(name, { name, ...RETRY_POLICY });
+    }
+  } finally {
+    // Closing the connection releases the lock.
+    lockClient.release(true);
+  }
+}
+
 export async function startJobQueue(pool: Pool, logger: Logger, jobs: Job[]): Promise<JobQueue> {
   const boss = new PgBoss({ db: { executeSql: (text, values) => pool.query(text, values) } });
   boss.on('error', error => logger.error({ error }, 'Job queue failed'));
-  await boss.start();
-  for (const { name } of jobs) {
-    await boss.createQueue(name, { name, ...RETRY_POLICY });
-  }
+  await createQueues(boss, pool, jobs);
 
   return {
     async enqueue(database, { name }, payload) {

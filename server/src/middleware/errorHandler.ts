@@ -1,20 +1,33 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError, RateLimitError } from '../http/errors.js';
+import { ApiError, createTooLargeError, RateLimitError } from '../http/errors.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
-// SQLSTATE classes for connection, rollback, resource and shutdown errors; socket and disk errors.
-const TRANSIENT_CODE = /^(08|40|53|57)\w{3}$|^E(CONNREFUSED|CONNRESET|PIPE|TIMEDOUT|NOSPC|DQUOT)$/;
+// Connection, rollback, resource and shutdown errors, and a write to a standby during failover.
+const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$|^25006$/;
 // node-postgres gives these no code.
 const TRANSIENT_MESSAGE = /Connection terminated|connection error|timeout exceeded/;
 
-function toApiError(error: Error & { code?: unknown; status?: unknown }): ApiError {
+type UnknownError = Error & { code?: unknown; status?: unknown };
+
+/** A failure of the database, the network or the disk, which a later retry may not meet. */
+function isTransient(error: UnknownError): boolean {
+  // A host with several addresses gives one error for each.
+  const systemError: object = error instanceof AggregateError ? error.errors[0] : error;
+  return (
+    'syscall' in systemError ||
+    TRANSIENT_SQLSTATE.test(String(error.code)) ||
+    TRANSIENT_MESSAGE.test(error.message)
+  );
+}
+
+function toApiError(error: UnknownError): ApiError {
   if (error instanceof ApiError) {
     return error;
   }
   // Express and its body parser set `status` for malformed requests.
   if (error.status === 413) {
-    return new ApiError(413, 'too_large', 'That is too large to upload.');
+    return createTooLargeError();
   }
   if (typeof error.status === 'number' && error.status < 500) {
     return new ApiError(error.status, 'invalid_request', 'That request could not be read.');
@@ -23,7 +36,7 @@ function toApiError(error: Error & { code?: unknown; status?: unknown }): ApiErr
   if (error.code === FOREIGN_KEY_VIOLATION) {
     return new ApiError(404, 'not_found', 'That is no longer available.');
   }
-  if (TRANSIENT_CODE.test(String(error.code)) || TRANSIENT_MESSAGE.test(error.message)) {
+  if (isTransient(error)) {
     return new ApiError(503, 'unavailable', 'Pramble is busy. Please try again in a moment.');
   }
   return new ApiError(500, 'internal_error', 'Something went wrong. Please try again.');

@@ -1,4 +1,4 @@
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 import type { TestServer } from '../support/testServer.js';
 
 const LOCK_KEY = 1;
@@ -27,13 +27,12 @@ export async function pauseWrites(
     return rowCount;
   }
 
-  return {
-    waitForWrite: () => expect.poll(countPausedWrites).toBeGreaterThan(0),
-    /** Resolves once the paused transactions have ended. */
-    async resume() {
-      await client.query(`SELECT pg_advisory_unlock(${LOCK_KEY})`);
-      await client.query('DROP FUNCTION pause_write CASCADE');
-      client.release();
-    },
-  };
+  /** Resolves once the paused transactions have ended. */
+  async function resume() {
+    await client.query('SELECT pg_advisory_unlock_all()');
+    await client.query('DROP FUNCTION IF EXISTS pause_write CASCADE');
+  }
+  onTestFinished(() => resume().finally(() => client.release()));
+
+  return { waitForWrite: () => expect.poll(countPausedWrites).toBeGreaterThan(0), resume };
 }

@@ -6,7 +6,7 @@ import type { Dependencies } from '../../dependencies.js';
 import { createDigest } from '../../hashing.js';
 import { ApiError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
-import { enforceRateLimit } from './rateLimits.js';
+import { runRateLimited } from './rateLimits.js';
 
 const { length: codeLength, lifetimeMinutes, maxAttempts } = limits.emailCode;
 
@@ -55,14 +55,14 @@ export async function requestEmailCode(
   dependencies: Dependencies,
   recipient: CodeRecipient,
 ): Promise<void> {
-  await enforceRateLimit(dependencies, 'codeRequestsByEmail', recipient.email);
-  await enforceRateLimit(dependencies, 'dailyCodeRequestsByEmail', recipient.email);
-  try {
-    await sendEmailCode(dependencies, recipient);
-  } catch (error) {
-    dependencies.logger.error({ error }, 'Sending an email code failed');
-    throw new ApiError(503, 'mail_unavailable', 'We couldn’t send the email. Please try again.');
-  }
+  const sendCode = () =>
+    sendEmailCode(dependencies, recipient).catch(error => {
+      dependencies.logger.error({ error }, 'Sending an email code failed');
+      throw new ApiError(503, 'mail_unavailable', 'We couldn’t send the email. Please try again.');
+    });
+  await runRateLimited(dependencies, 'codeRequestsByEmail', recipient.email, () =>
+    runRateLimited(dependencies, 'dailyCodeRequestsByEmail', recipient.email, sendCode),
+  );
 }
 
 /**

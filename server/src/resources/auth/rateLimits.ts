@@ -5,7 +5,7 @@ import {
 } from 'rate-limiter-flexible';
 import type { Dependencies } from '../../dependencies.js';
 import { createDigest } from '../../hashing.js';
-import { RateLimitError } from '../../http/errors.js';
+import { ApiError, RateLimitError } from '../../http/errors.js';
 
 const MINUTE_SECONDS = 60;
 const DAY_SECONDS = 24 * 60 * MINUTE_SECONDS;
@@ -35,6 +35,10 @@ function createLimiter({ pool }: Dependencies, name: RateLimitName): RateLimiter
   });
 }
 
+function createKey({ config }: Dependencies, subject: string | undefined): string {
+  return createDigest(config, 'rate-limit', subject);
+}
+
 export async function consumePoint(limiter: RateLimiterAbstract, key: string): Promise<void> {
   try {
     await limiter.consume(key);
@@ -49,8 +53,28 @@ export function enforceRateLimit(
   name: RateLimitName,
   subject: string | undefined,
 ): Promise<void> {
-  const key = createDigest(dependencies.config, 'rate-limit', subject);
-  return consumePoint(createLimiter(dependencies, name), key);
+  return consumePoint(createLimiter(dependencies, name), createKey(dependencies, subject));
+}
+
+/**
+ * As enforceRateLimit, but returns the point when `action` fails for a reason other than a refusal.
+ * Retries during an outage would otherwise lock the user out after it has ended.
+ */
+export async function runRateLimited(
+  dependencies: Dependencies,
+  name: RateLimitName,
+  subject: string,
+  action: () => Promise<void>,
+): Promise<void> {
+  await enforceRateLimit(dependencies, name, subject);
+  try {
+    await action();
+  } catch (error) {
+    if (!(error instanceof ApiError && error.status < 500)) {
+      await createLimiter(dependencies, name).reward(createKey(dependencies, subject));
+    }
+    throw error;
+  }
 }
 
 export async function resetRateLimit(
@@ -58,6 +82,5 @@ export async function resetRateLimit(
   name: RateLimitName,
   subject: string,
 ): Promise<void> {
-  const key = createDigest(dependencies.config, 'rate-limit', subject);
-  await createLimiter(dependencies, name).delete(key);
+  await createLimiter(dependencies, name).delete(createKey(dependencies, subject));
 }

@@ -1,7 +1,7 @@
 import { defineOperation, definePublicOperation } from '../../http/defineOperation.js';
 import { createNotFoundError } from '../../http/errors.js';
 import { idParamsSchema } from '../../schemas/common.js';
-import { enforceRateLimit } from '../auth/rateLimits.js';
+import { runRateLimited } from '../auth/rateLimits.js';
 import { parseUpload } from './parseUpload.js';
 import { isPhotoUrlValid } from './photoUrls.js';
 import { findVisiblePhoto } from './queries.js';
@@ -19,8 +19,9 @@ const uploadPhoto = defineOperation({
   status: 201,
   async handler(context) {
     const { id, file } = context.body;
-    await enforceRateLimit(context, 'dailyUploadsByUser', context.viewerId);
-    await savePhoto(context, { id, ownerId: context.viewerId }, file);
+    await runRateLimited(context, 'dailyUploadsByUser', context.viewerId, () =>
+      savePhoto(context, { id, ownerId: context.viewerId }, file),
+    );
     return { id };
   },
 });
