@@ -5,6 +5,8 @@ import { ApiError, createTooLargeError, RateLimitError } from '../http/errors.js
 const FOREIGN_KEY_VIOLATION = '23503';
 // Connection, rollback, resource and shutdown errors, and a write to a standby during failover.
 const TRANSIENT_SQLSTATE = /^(08|40|53|57)\w{3}$|^25006$/;
+// Such as ECONNRESET, EAI_AGAIN and ENOSPC. Node's ERR_ codes are programming errors.
+const SYSTEM_ERROR_CODE = /^E(?!RR_)[A-Z_]+$/;
 // node-postgres gives these no code.
 const TRANSIENT_MESSAGE = /Connection terminated|connection error|timeout exceeded/;
 
@@ -12,11 +14,10 @@ type UnknownError = Error & { code?: unknown; status?: unknown };
 
 /** A failure of the database, the network or the disk, which a later retry may not meet. */
 function isTransient(error: UnknownError): boolean {
-  // A host with several addresses gives one error for each.
-  const systemError: object = error instanceof AggregateError ? error.errors[0] : error;
+  const code = String(error.code);
   return (
-    'syscall' in systemError ||
-    TRANSIENT_SQLSTATE.test(String(error.code)) ||
+    TRANSIENT_SQLSTATE.test(code) ||
+    SYSTEM_ERROR_CODE.test(code) ||
     TRANSIENT_MESSAGE.test(error.message)
   );
 }
