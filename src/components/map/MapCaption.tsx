@@ -16,6 +16,11 @@ export function MapCaption({ padding, isDetailMissing = false }: MapCaptionProps
   const { left, right, bottom } = padding;
   return (
     <View style={[styles.container, { left, right, bottom }]}>
+      <View style={styles.attribution}>
+        <Text color="mapLabel" allowFontScaling={false} style={styles.attributionText}>
+          © OpenStreetMap
+        </Text>
+      </View>
       {isDetailMissing && (
         <View role="status" style={styles.notice}>
           <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
@@ -23,11 +28,6 @@ export function MapCaption({ padding, isDetailMissing = false }: MapCaptionProps
           </Text>
         </View>
       )}
-      <View style={styles.attribution}>
-        <Text color="mapLabel" allowFontScaling={false} style={styles.attributionText}>
-          © OpenStreetMap
-        </Text>
-      </View>
     </View>
   );
 }
@@ -35,15 +35,18 @@ export function MapCaption({ padding, isDetailMissing = false }: MapCaptionProps
 const useStyles = createStylesHook(colors => ({
   container: {
     position: 'absolute',
-    alignItems: 'flex-start',
+    // One line, so that it stays inside the margin around a framed track.
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
     paddingBottom: spacing.xs,
     pointerEvents: 'none',
   },
   notice: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.xs,
+    flexShrink: 1,
+    paddingHorizontal: spacing.sm,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,
