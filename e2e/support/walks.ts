@@ -1,4 +1,9 @@
+import path from 'node:path';
 import type { Phone } from './phone';
+
+export const SAMPLE_PHOTO_PATHS = ['life', 'aitzgorri'].map(name =>
+  path.join(__dirname, `../../server/dev/data/photos/${name}.jpg`),
+);
 
 export async function openMyWalks(phone: Phone) {
   await phone.openTab('Profile');

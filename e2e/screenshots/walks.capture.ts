@@ -1,0 +1,106 @@
+import { writeFile } from 'node:fs/promises';
+import { createSampleWalk } from '../../dev/tracks/sampleWalk';
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/phone';
+import { finishWalk, recordWalk, startWalk } from '../support/recording';
+import {
+  addPhotos,
+  chooseAttributes,
+  dragCropHandle,
+  openMyWalks,
+  SAMPLE_PHOTO_PATHS,
+  saveWalkAs,
+  toggleSwitch,
+} from '../support/walks';
+
+const LONGEST_TITLE = 'The very long way round the gardens with both twins asleep!!';
+
+async function scrollToText(phone: Phone, text: string) {
+  await phone.getText(text).evaluate(element => element.scrollIntoView());
+}
+
+async function recordSampleWalk(phone: Phone) {
+  await startWalk(phone);
+  await phone.replayTrack(createSampleWalk());
+  await finishWalk(phone);
+}
+
+test('Save walk', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await backend.createAccount('Maya') });
+  await recordSampleWalk(phone);
+  await captureScreen(phone, 'save-walk');
+
+  await phone.pressButton('Crop');
+  await dragCropHandle(phone, 'end', 0.8);
+  await captureScreen(phone, 'save-walk-crop');
+
+  await addPhotos(phone, SAMPLE_PHOTO_PATHS);
+  await toggleSwitch(phone, 'Publish as route');
+  await phone.pressButton('Save');
+  await scrollToText(phone, 'Photos');
+  await captureScreen(phone, 'save-walk-invalid');
+
+  await chooseAttributes(phone);
+  await toggleSwitch(phone, 'Post to feed');
+  await scrollToText(phone, 'Share it');
+  await captureScreen(phone, 'save-walk-publish');
+
+  await phone.page.getByRole('checkbox', { name: 'Share photo 2' }).click();
+  await scrollToText(phone, 'Photos to share');
+  await captureScreen(phone, 'save-walk-post');
+});
+
+test('Walk detail and its editors', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await backend.createAccount('Maya') });
+  await recordSampleWalk(phone);
+  await phone.fillField('Note', 'Asleep before the bandstand. Bring bread for the ducks.');
+  await addPhotos(phone, SAMPLE_PHOTO_PATHS);
+  await chooseAttributes(phone);
+  await saveWalkAs(phone, 'Morning nap lap');
+  await expect(phone.getText('waiting to upload')).toBeHidden();
+  await captureScreen(phone, 'walk');
+
+  await phone.page.getByRole('radio', { name: 'What others see' }).click();
+  await captureScreen(phone, 'walk-others-view');
+
+  await phone.pressButton('Publish as route');
+  await captureScreen(phone, 'publish-route');
+
+  await phone.pressButton('Close');
+  await phone.pressButton('More actions');
+  await captureScreen(phone, 'walk-menu');
+
+  await phone.pressButton('Edit walk');
+  await captureScreen(phone, 'edit-walk');
+});
+
+test('My walks and upload states', async ({ backend, openPhone }, testInfo) => {
+  const account = await backend.createAccount('Maya');
+  const user = await account.api.patch('/me', { body: { units: 'mi' } });
+  const phone = await openPhone({ account: { ...account, user } });
+  await openMyWalks(phone);
+  const filePath = testInfo.outputPath('park.kml');
+  await writeFile(filePath, '<kml/>');
+  await phone.pickFiles(() => phone.pressButton('Import GPX'), [filePath]);
+  await captureScreen(phone, 'my-walks-empty');
+
+  await phone.pressButton('Record a walk');
+  await recordWalk(phone, [{ seconds: 520, headingDegrees: 170 }]);
+  await chooseAttributes(phone);
+  await toggleSwitch(phone, 'Publish as route');
+  await saveWalkAs(phone, 'To nursery');
+  await expect(phone.getText('not uploaded')).toBeVisible();
+  await phone.page.getByRole('radio', { name: 'What others see' }).click();
+  await captureScreen(phone, 'walk-route-refused');
+
+  await phone.pressButton('Back');
+  await phone.updateSettings({ isOnline: false });
+  await recordWalk(phone, [{ seconds: 500, headingDegrees: 260 }, { seconds: 400 }]);
+  await saveWalkAs(phone, LONGEST_TITLE);
+  await captureScreen(phone, 'walk-queued');
+
+  await phone.pressButton('Back');
+  await openMyWalks(phone);
+  await captureScreen(phone, 'my-walks-offline');
+});
