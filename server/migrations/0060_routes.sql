@@ -4,25 +4,58 @@ CREATE FUNCTION project_to_mercator(lat double precision, lng double precision) 
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
 RETURN point(6371008.8 * radians(lng), 6371008.8 * asinh(tan(radians(lat))));
 
+-- ST_LineFromEncodedPolyline drops repeated points, which shifts the segment starts, and adds up
+-- steps in single precision, which drifts by metres. Either can move a line into a privacy zone.
+CREATE FUNCTION decode_polyline(polyline text) RETURNS public.geometry[]
+LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
+DECLARE
+  bytes CONSTANT bytea := convert_to(polyline, 'UTF8');
+  points public.geometry[] := '{}';
+  lat integer := 0;
+  lng integer := 0;
+  is_lat boolean := true;
+  chunk integer;
+  bits integer := 0;
+  shift integer := 0;
+BEGIN
+  FOR byte_index IN 0 .. length(bytes) - 1 LOOP
+    chunk := get_byte(bytes, byte_index) - 63;
+    bits := bits | ((chunk & 31) << shift);
+    shift := shift + 5;
+    CONTINUE WHEN chunk >= 32;
+    -- The lowest bit is the sign of the step.
+    IF is_lat THEN
+      lat := lat + ((bits >> 1) # -(bits & 1));
+    ELSE
+      lng := lng + ((bits >> 1) # -(bits & 1));
+      points := array_append(points, public.ST_Point(lng / 1e5::float8, lat / 1e5::float8, 4326));
+    END IF;
+    is_lat := NOT is_lat;
+    bits := 0;
+    shift := 0;
+  END LOOP;
+  RETURN points;
+END $$;
+
 -- Returns {polyline, segmentStarts} with at most 64 points, which bounds the size of a list page.
 CREATE FUNCTION simplify_track(polyline text, segment_starts integer[]) RETURNS jsonb
 LANGUAGE plpgsql IMMUTABLE STRICT PARALLEL SAFE AS $$
 DECLARE
   max_point_count CONSTANT integer := 64;
-  points public.geometry := public.ST_LineFromEncodedPolyline(polyline);
+  points public.geometry[] := public.decode_polyline(polyline);
   -- In degrees; about 1 m.
   tolerance double precision := 0.00001;
   segments public.geometry;
   outline public.geometry;
 BEGIN
-  IF public.ST_NPoints(points) <= max_point_count THEN
+  IF cardinality(points) <= max_point_count THEN
     RETURN jsonb_build_object('polyline', polyline, 'segmentStarts', segment_starts);
   END IF;
 
   SELECT public.ST_Collect(line ORDER BY segment_number) INTO segments FROM (
-    SELECT width_bucket(path[1] - 1, segment_starts) AS segment_number,
-      public.ST_MakeLine(geom ORDER BY path) AS line
-    FROM public.ST_DumpPoints(points) GROUP BY 1
+    SELECT segment_number, public.ST_MakeLine(points[start + 1 : next_start]) AS line
+    FROM unnest(segment_starts, segment_starts[2:] || cardinality(points))
+      WITH ORDINALITY AS bounds (start, next_start, segment_number)
   ) AS lines;
   -- The tolerance is bounded because a segment keeps both of its ends.
   LOOP

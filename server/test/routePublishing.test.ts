@@ -1,4 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
+import { decodeTrack, measureTrackM } from '../src/geometry/track.js';
 import {
   createPhoto,
   createStraightTrack,
@@ -60,6 +61,14 @@ test('previews an empty track when nothing would be visible', async () => {
   const { polyline, segmentStarts } = await saveWalk(owner, { track: createStraightTrack(510) });
   const preview = await owner.api.post('/routes/preview').send({ polyline, segmentStarts });
   expect(preview.body).toMatchObject({ polyline: '', mappedObstacles: [] });
+});
+
+test('keeps the outline’s segments apart when the track repeats a point', async () => {
+  const [points] = createStraightTrack();
+  const track = [[points[0], ...points.slice(0, 50)], points.slice(150)];
+  const { id } = await publishWalk(owner, await saveWalk(owner, { track }), PUBLIC_ENDS);
+  const { outline } = await findRow(server, 'routes', id);
+  expect(measureTrackM(decodeTrack(outline))).toBeCloseTo(measureTrackM(track), -1);
 });
 
 test('shares only the chosen photos', async () => {

@@ -3,8 +3,8 @@ import { destination } from '@turf/destination';
 import type { Coordinate } from '../geometry/track.js';
 
 const ZONE_RADIUS_M = 250;
-/** One metre under 50, so that projection error cannot bring a visible point within 200 m. */
-const MAX_OFFSET_M = 49;
+/** Under 50, so that projection and rounding errors cannot bring a visible point within 200 m. */
+const MAX_OFFSET_M = 48;
 const METRES_PER_DEGREE = 111_195;
 
 /**

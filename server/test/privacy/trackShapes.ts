@@ -36,7 +36,7 @@ const offsets = (minM, maxM, minLength, maxLength) =>
 /** Each shape orders waypoints that are near the door, far from it, or the door itself. */
 const SHAPES = {
   loop: ({ door, far }) => [door, ...far, door],
-  'out-and-back': ({ door, far }) => [door, ...far, ...far.toReversed(), door],
+  'there-and-back walk': ({ door, far }) => [door, ...far, ...far.toReversed(), door],
   'walk that lingers at the door': ({ door, near, far }) => [door, ...near, ...far, ...near, door],
   'walk that passes the door mid-walk': ({ door, near, far }) => [door, far[0], near[0], ...far],
   'walk under 400 m': ({ door, near }) => [door, ...near.slice(0, 5)],
