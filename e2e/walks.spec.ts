@@ -19,7 +19,10 @@ async function waitForWalks(account: Account, walkCount: number) {
   return listWalks();
 }
 
-test('acceptance check 2: a saved 300 m walk is in My walks with its distance and pace', async ({ backend, openPhone }) => {
+test('acceptance check 2: a saved 300 m walk is in My walks with its distance and pace', async ({
+  backend,
+  openPhone,
+}) => {
   const phone = await openPhone({ account: await backend.createAccount('Maya') });
   await recordWalk(phone, [{ seconds: 300 }]);
   await saveWalkAs(phone, 'To the swings');
@@ -32,7 +35,10 @@ test('acceptance check 2: a saved 300 m walk is in My walks with its distance an
   await expect(row).toContainText(/1[5-8]:\d\d\smin\/km/);
 });
 
-test('acceptance check 10: a walk saved offline waits, then uploads on reconnecting', async ({ backend, openPhone }) => {
+test('acceptance check 10: a walk saved offline waits, then uploads on reconnecting', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.createAccount('Maya');
   const phone = await openPhone({ account, settings: { isOnline: false } });
   await recordWalk(phone, [{ seconds: 300 }]);
@@ -47,13 +53,19 @@ test('acceptance check 10: a walk saved offline waits, then uploads on reconnect
   await expect(phone.getText('waiting to upload')).toBeHidden();
   await expect(phone.getText('No signal')).toBeVisible();
   const [{ id }] = await waitForWalks(account, 1);
-  expect(await account.api.get('/walks/{id}', { path: { id } })).toHaveProperty('photoUrls.length', 2);
+  expect(await account.api.get('/walks/{id}', { path: { id } })).toHaveProperty(
+    'photoUrls.length',
+    2,
+  );
 });
 
 test('another parent finds a published walk, without its ends', async ({ backend, openPhone }) => {
   const account = await backend.createAccount('Maya');
   const phone = await openPhone({ account });
-  await recordWalk(phone, [{ seconds: 700, headingDegrees: 180 }, { seconds: 500, headingDegrees: 90 }]);
+  await recordWalk(phone, [
+    { seconds: 700, headingDegrees: 180 },
+    { seconds: 500, headingDegrees: 90 },
+  ]);
   await chooseAttributes(phone);
   await toggleSwitch(phone, 'Publish as route');
   await expect(phone.page.getByRole('textbox', { name: 'Area' })).not.toBeEmpty();
@@ -65,7 +77,9 @@ test('another parent finds a published walk, without its ends', async ({ backend
   await expect(otherPhone.getText('Down to the harbour')).toBeVisible();
 
   const [walk] = await waitForWalks(account, 1);
-  const route = await otherAccount.api.get('/routes/{id}', { path: { id: walk.publishedRouteId! } });
+  const route = await otherAccount.api.get('/routes/{id}', {
+    path: { id: walk.publishedRouteId! },
+  });
   const [points] = decodeTrack(walk);
   const distancesM = decodeTrack(route)
     .flat()
@@ -73,12 +87,15 @@ test('another parent finds a published walk, without its ends', async ({ backend
   expect(Math.min(...distancesM)).toBeGreaterThan(200);
 });
 
-test('cropping updates the statistics and shortens the saved walk', async ({ backend, openPhone }) => {
+test('cropping updates the statistics and shortens the saved walk', async ({
+  backend,
+  openPhone,
+}) => {
   const account = await backend.createAccount('Maya');
   const phone = await openPhone({ account });
   await recordWalk(phone, [{ seconds: 1000 }]);
 
-  await phone.pressButton('Crop');
+  await phone.pressButton('Crop the start or end');
   await dragCropHandle(phone, 'start', 0.25);
   await dragCropHandle(phone, 'end', 0.75);
 
@@ -89,14 +106,22 @@ test('cropping updates the statistics and shortens the saved walk', async ({ bac
   expect(Math.abs(walk.movingSeconds - 500)).toBeLessThan(60);
 });
 
-test('an exported walk re-imports with its title and within 1% of its distance', async ({ backend, openPhone }, testInfo) => {
+test('an exported walk re-imports with its title and within 1% of its distance', async ({
+  backend,
+  openPhone,
+}, testInfo) => {
   const account = await backend.createAccount('Maya');
   const phone = await openPhone({ account });
-  await recordWalk(phone, [{ seconds: 400, headingDegrees: 130 }, { seconds: 400, headingDegrees: 215 }]);
+  await recordWalk(phone, [
+    { seconds: 400, headingDegrees: 130 },
+    { seconds: 400, headingDegrees: 215 },
+  ]);
   await saveWalkAs(phone, 'Ducks <&> geese');
-  await phone.pressButton('More actions');
+  await phone.pressButton('Walk options');
   await phone.pressButton(/Export GPX/);
-  const content = await phone.page.waitForFunction(() => window.device.dialogs.sharedFiles[0]?.content);
+  const content = await phone.page.waitForFunction(
+    () => window.device.dialogs.sharedFiles[0]?.content,
+  );
   const filePath = testInfo.outputPath('walk.gpx');
   await writeFile(filePath, await content.jsonValue());
 

@@ -4,7 +4,10 @@ import { buildWalkTrack, UNSET_ATTRIBUTES, type WalkContent } from '../../src/ut
 import { generateTrack } from '../tracks/generateTrack';
 
 /** A straight walk at 1 m/s, for `api.walks.addWalk` or the upload queue. */
-export function buildWalk({ distanceM = 1000, ...overrides }: Partial<WalkContent> = {}): WalkContent {
+export function buildWalk({
+  distanceM = 1000,
+  ...overrides
+}: Partial<WalkContent> = {}): WalkContent {
   const segments = [generateTrack([{ seconds: distanceM }]).filter((_, index) => index % 10 === 0)];
   return {
     ...UNSET_ATTRIBUTES,

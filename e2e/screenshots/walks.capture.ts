@@ -31,7 +31,7 @@ test('Save walk', async ({ backend, openPhone }) => {
   await recordSampleWalk(phone);
   await captureScreen(phone, 'save-walk');
 
-  await phone.pressButton('Crop');
+  await phone.pressButton('Crop the start or end');
   await dragCropHandle(phone, 'end', 0.8);
   await captureScreen(phone, 'save-walk-crop');
 
@@ -61,14 +61,14 @@ test('Walk detail and its editors', async ({ backend, openPhone }) => {
   await expect(phone.getText('waiting to upload')).toBeHidden();
   await captureScreen(phone, 'walk');
 
-  await phone.page.getByRole('radio', { name: 'What others see' }).click();
+  await scrollToText(phone, 'What others see');
   await captureScreen(phone, 'walk-others-view');
 
   await phone.pressButton('Publish as route');
   await captureScreen(phone, 'publish-route');
 
   await phone.pressButton('Close');
-  await phone.pressButton('More actions');
+  await phone.pressButton('Walk options');
   await captureScreen(phone, 'walk-menu');
 
   await phone.pressButton('Edit walk');
@@ -91,7 +91,7 @@ test('My walks and upload states', async ({ backend, openPhone }, testInfo) => {
   await toggleSwitch(phone, 'Publish as route');
   await saveWalkAs(phone, 'To nursery');
   await expect(phone.getText('not uploaded')).toBeVisible();
-  await phone.page.getByRole('radio', { name: 'What others see' }).click();
+  await scrollToText(phone, 'What others see');
   await captureScreen(phone, 'walk-route-refused');
 
   await phone.pressButton('Back');

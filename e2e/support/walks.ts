@@ -34,7 +34,7 @@ export async function toggleSwitch({ page }: Phone, name: string) {
 export async function saveWalkAs(phone: Phone, title: string) {
   await phone.fillField('Title', title);
   await phone.pressButton('Save');
-  await phone.getText('Your walk').waitFor();
+  await phone.getButton('Walk options').waitFor();
 }
 
 export async function addPhotos(phone: Phone, filePaths: string[]) {

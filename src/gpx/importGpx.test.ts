@@ -20,14 +20,19 @@ const storeAndLoad = segments =>
 
 test.each([1, 2, 3])('re-imports a noisy walk within 1%% of its distance (seed %i)', async seed => {
   const legs = [0, 80, 200].map(headingDegrees => ({ seconds: 500, headingDegrees }));
-  const recorded = [generateTrack(legs, { noiseM: 5, seed }).filter((_, index) => index % 10 === 0)];
+  const recorded = [
+    generateTrack(legs, { noiseM: 5, seed }).filter((_, index) => index % 10 === 0),
+  ];
   const { segments } = await importTrack('Walk', storeAndLoad(recorded));
-  const ratio = computeWalkStatistics(segments).distanceM / computeWalkStatistics(recorded).distanceM;
+  const ratio =
+    computeWalkStatistics(segments).distanceM / computeWalkStatistics(recorded).distanceM;
   expect(Math.abs(ratio - 1)).toBeLessThan(0.01);
 });
 
 test('keeps times, altitudes and segments through export and import', async () => {
-  const points = generateTrack([{ seconds: 600, climbM: 30 }]).filter((_, index) => index % 10 === 0);
+  const points = generateTrack([{ seconds: 600, climbM: 30 }]).filter(
+    (_, index) => index % 10 === 0,
+  );
   const exported = storeAndLoad([points.slice(0, 20), points.slice(40)]);
   expect((await importTrack('Walk', exported)).segments).toEqual(exported);
 });
@@ -38,7 +43,9 @@ test('keeps a title with XML’s special characters', async () => {
 });
 
 test('does not inflate a track that has a point every metre', async () => {
-  const { segments } = await importTrack('Walk', [generateTrack([{ seconds: 600, headingDegrees: 40 }])]);
+  const { segments } = await importTrack('Walk', [
+    generateTrack([{ seconds: 600, headingDegrees: 40 }]),
+  ]);
   expect(computeWalkStatistics(segments).distanceM).toBeCloseTo(600, -1);
 });
 
@@ -65,7 +72,15 @@ test('refuses a file above 20 MB without reading it', async () => {
 test.each([
   ['no track or route', []],
   ['too short', [generateTrack([{ seconds: 30 }])]],
-  ['too long', [[{ lat: 50, lng: 0 }, { lat: 55, lng: 0 }]]],
+  [
+    'too long',
+    [
+      [
+        { lat: 50, lng: 0 },
+        { lat: 55, lng: 0 },
+      ],
+    ],
+  ],
 ])('refuses a file with the reason "%s"', async (reason, segments) => {
   await expect(importTrack('Walk', segments)).rejects.toThrow(reason);
 });

@@ -11,7 +11,13 @@ const TARGET_DISTANCE_M = 100;
 /** Ten seconds of fixes at 1 m/s, and the 10 m that can lie beyond the last accepted point. */
 const MAX_LOSS_M = 20;
 const NO_TERMINATION = { writeCount: Infinity, writtenRatio: 1 };
-const ROUTE = { name: 'Loop', buggyFriendly: true, stepFree: true, surface: 'paved', difficulty: 'easy' };
+const ROUTE = {
+  name: 'Loop',
+  buggyFriendly: true,
+  stepFree: true,
+  surface: 'paved',
+  difficulty: 'easy',
+};
 
 const createRefusal = status => new Refusal(status, { code: 'scripted', message: 'Scripted' });
 const FAILURES = {
@@ -61,9 +67,22 @@ function createScenario(api) {
 
   async function saveWalk(scope) {
     const { id, segments, statistics } = scope.recorder.store.getState().finishedWalk;
-    const photos = [await scope.uploadQueue.importPhoto({ uri: 'file:///ducks', mimeType: 'image/jpeg' })];
-    const walk = { ...UNSET_ATTRIBUTES, ...buildWalkTrack(segments, statistics, 0), id, title: 'Loop' };
-    await saveRecordedWalk(scope, { walk, photos, sharedPhotos: photos, route: ROUTE, post: { caption: '' } });
+    const photos = [
+      await scope.uploadQueue.importPhoto({ uri: 'file:///ducks', mimeType: 'image/jpeg' }),
+    ];
+    const walk = {
+      ...UNSET_ATTRIBUTES,
+      ...buildWalkTrack(segments, statistics, 0),
+      id,
+      title: 'Loop',
+    };
+    await saveRecordedWalk(scope, {
+      walk,
+      photos,
+      sharedPhotos: photos,
+      route: ROUTE,
+      post: { caption: '' },
+    });
     progress.isSaveConfirmed = true;
   }
 

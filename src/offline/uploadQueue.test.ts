@@ -17,7 +17,8 @@ async function startQueue({ disk, isOnline = true, directory = 'user' } = {}) {
   await queue.waitUntilLoaded();
   return {
     ...{ device, queue, send, revert, sendPhoto },
-    enqueue: (id, options) => queue.enqueue({ id, kind: 'walk', payload: { title: id }, ...options }),
+    enqueue: (id, options) =>
+      queue.enqueue({ id, kind: 'walk', payload: { title: id }, ...options }),
     getItems: () => queue.store.getState().items,
     listSentTitles: () => send.mock.calls.map(([payload]) => payload.title),
     goOnline: () => device.settings.setState({ isOnline: true }),

@@ -1,109 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { ReactElement, ReactNode } from 'react';
 import type { Route, RouteSummary } from '../../api/routes';
-import { createStylesHook } from '../../styles/theme';
-import { radius, spacing, touchTarget } from '../../styles/tokens';
-import { IconButton } from '../common/IconButton';
-import { Column, Row } from '../common/Stack';
-import { Text } from '../common/Text';
+import { MapDetailLayout } from '../map/MapDetailLayout';
 import { FavouriteButton } from './FavouriteButton';
 import { RouteMap } from './RouteMap';
 import { RouteMenuButton } from './RouteMenuButton';
-
-const MAP_HEIGHT_RATIO = 0.42;
 
 interface RouteLayoutProps {
   route: Route | RouteSummary;
   children: ReactNode;
 }
 
-/** A map with content sliding over it, under buttons that become a header once the map is gone. */
 export function RouteLayout({ route, children }: RouteLayoutProps): ReactElement {
-  const styles = useStyles();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO) + radius.sheet;
-  const headerHeight = insets.top + touchTarget.standard + spacing.sm * 2;
-  const [isMapCovered, setIsMapCovered] = useState(false);
-  const buttonVariant = isMapCovered ? 'plain' : 'floating';
-  const openMap = () => navigation.navigate('RouteMap', { routeId: route.id });
-
   return (
-    <>
-      <Row style={[styles.header, isMapCovered && styles.solidHeader, { height: headerHeight }]}>
-        <IconButton
-          variant={buttonVariant}
-          icon="arrow-left"
-          label="Back"
-          onPress={navigation.goBack}
-        />
-        <Column isFlexible style={styles.title}>
-          {isMapCovered && (
-            <Text variant="subheading" numberOfLines={1}>
-              {route.name}
-            </Text>
-          )}
-        </Column>
-        <FavouriteButton route={route} variant={buttonVariant} />
-        {'polyline' in route && <RouteMenuButton route={route} variant={buttonVariant} />}
-      </Row>
-      <ScrollView
-        scrollEventThrottle={32}
-        onScroll={({ nativeEvent }) =>
-          setIsMapCovered(nativeEvent.contentOffset.y > mapHeight - radius.sheet - headerHeight)
-        }
-      >
-        <View style={{ height: mapHeight }}>
-          <RouteMap
-            route={route}
-            isInteractive={false}
-            padding={{ top: insets.top + spacing.xl, bottom: radius.sheet }}
-          />
-          {/* A larger target for the button, which is the one that screen readers get. */}
-          <Pressable aria-hidden tabIndex={-1} onPress={openMap} style={StyleSheet.absoluteFill} />
-          <IconButton
-            variant="floating"
-            icon="arrow-expand"
-            label="Open full-screen map"
-            onPress={openMap}
-            style={styles.expandButton}
-          />
-        </View>
-        <Column gap="xl" style={styles.content}>
-          {children}
-        </Column>
-      </ScrollView>
-    </>
+    <MapDetailLayout
+      title={route.name}
+      renderMap={padding => <RouteMap route={route} isInteractive={false} padding={padding} />}
+      renderActions={variant => (
+        <>
+          <FavouriteButton route={route} variant={variant} />
+          {'polyline' in route && <RouteMenuButton route={route} variant={variant} />}
+        </>
+      )}
+      onOpenMap={() => navigation.navigate('RouteMap', { routeId: route.id })}
+    >
+      {children}
+    </MapDetailLayout>
   );
 }
-
-const useStyles = createStylesHook(colors => ({
-  header: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    zIndex: 1,
-    alignItems: 'flex-end',
-    paddingHorizontal: spacing.md,
-    paddingBottom: spacing.sm,
-    pointerEvents: 'box-none',
-  },
-  solidHeader: {
-    backgroundColor: colors.background,
-    boxShadow: `0 1px 0 ${colors.border}`,
-    pointerEvents: 'auto',
-  },
-  title: { height: touchTarget.standard, justifyContent: 'center', pointerEvents: 'none' },
-  expandButton: { position: 'absolute', right: spacing.md, bottom: radius.sheet + spacing.md },
-  content: {
-    marginTop: -radius.sheet,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    backgroundColor: colors.background,
-  },
-}));

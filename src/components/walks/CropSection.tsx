@@ -1,7 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { CroppedWalk } from '../../hooks/walks/useCroppedWalk';
-import { spacing } from '../../styles/tokens';
 import type { Track } from '../../utils/geometry';
 import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
@@ -24,23 +22,17 @@ export function CropSection({ recordedTrack, crop }: CropSectionProps): ReactEle
   }
 
   return (
-    <Column gap="lg">
-      <WalkMapPanel track={crop.segments} guideTrack={recordedTrack}>
-        <Button
-          label={isCropping ? 'Undo crop' : 'Crop'}
-          icon={isCropping ? 'undo' : 'content-cut'}
-          variant="inverse"
-          size="small"
-          onPress={toggleCropping}
-          style={styles.cropButton}
-        />
-      </WalkMapPanel>
+    <Column gap="md">
+      <WalkMapPanel track={crop.segments} guideTrack={recordedTrack} />
       <WalkStatisticsRow walk={crop.track} />
       {isCropping && <CropControls {...crop} />}
+      <Button
+        label={isCropping ? 'Undo crop' : 'Crop the start or end'}
+        icon={isCropping ? 'undo' : 'content-cut'}
+        variant="secondary"
+        size="small"
+        onPress={toggleCropping}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  cropButton: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
-});

@@ -7,6 +7,7 @@ import { Banner } from '../common/Banner';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
+import { describeVisiblePart } from './describeWalk';
 import { WALK_MAP_HEIGHT, WalkMapPanel } from './WalkMapPanel';
 
 interface RoutePreviewProps {
@@ -48,9 +49,7 @@ export function RoutePreview({ query, track, visibleTrack }: RoutePreviewProps):
     <Column gap="sm">
       <WalkMapPanel track={visibleTrack} guideTrack={track} label="Preview of the route" />
       <Text variant="small" color="textMuted">
-        {query.data.isPartlyHidden
-          ? 'Others see only the coloured line. The grey part stays private.'
-          : 'Others see the whole route, including both ends.'}
+        Others see {describeVisiblePart(visibleTrack, query.data.isPartlyHidden)}
       </Text>
     </Column>
   );

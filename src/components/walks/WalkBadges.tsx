@@ -20,11 +20,11 @@ export function WalkBadges({ walk }: { walk: OwnWalk }): ReactElement {
   return (
     <Row isWrapping gap="xs">
       {upload && <UploadBadge upload={upload} />}
-      {!isPosted && !isPublished && <Badge icon="lock-outline" label="Private" />}
+      {!isPosted && !isPublished && <Badge tone="neutral" icon="lock-outline" label="Private" />}
       {isPublished && <Badge icon="map-marker-path" label="Route" />}
       {isPosted && <Badge icon="image-multiple-outline" label="Posted" />}
-      {content.buggyFriendly && <Badge {...BUGGY_ATTRIBUTE} />}
-      {content.stepFree && <Badge {...STEP_FREE_ATTRIBUTE} />}
+      {content.buggyFriendly && <Badge {...BUGGY_ATTRIBUTE} tone="solid" />}
+      {content.stepFree && <Badge {...STEP_FREE_ATTRIBUTE} tone="solid" />}
       {labels.map(label => (
         <Badge key={label} label={label} />
       ))}

@@ -1,6 +1,7 @@
 import { format } from 'date-fns';
 import { limits } from '../../api/generated/limits';
 import { formatDistance, type Units } from '../../utils/formatMeasurements';
+import type { Track } from '../../utils/geometry';
 
 export function isLongEnoughToPublish(walk: { distanceM: number }): boolean {
   return walk.distanceM >= limits.routeDistanceM.min;
@@ -9,6 +10,16 @@ export function isLongEnoughToPublish(walk: { distanceM: number }): boolean {
 export function describeRouteMinimum(units: Units): string {
   const minimum = formatDistance(limits.routeDistanceM.min, units, units === 'km' ? 1 : 2);
   return `A route needs a walk of at least ${minimum}.`;
+}
+
+/** Completes "Others see …". */
+export function describeVisiblePart(visibleTrack: Track, isPartlyHidden: boolean): string {
+  if (visibleTrack.length === 0) {
+    return 'no map, because all of this walk is close to its start, its end or your home.';
+  }
+  return isPartlyHidden
+    ? 'only the coloured line. The grey part stays private.'
+    : 'the whole route, including both ends.';
 }
 
 /** "Sat 1 May 2027, 10:00" */
