@@ -69,6 +69,11 @@ test('refuses a file above 20 MB without reading it', async () => {
   expect(readText).not.toHaveBeenCalled();
 });
 
+test('refuses a file that cannot be read as text', async () => {
+  const file = createFile('', { readText: () => Promise.reject(new Error('Invalid UTF-8')) });
+  await expect(importGpx(file)).rejects.toThrow('Choose a GPX file');
+});
+
 test.each([
   ['no track or route', []],
   ['too short', [generateTrack([{ seconds: 30 }])]],

@@ -51,7 +51,11 @@ export async function importGpx(file: PickedDocument): Promise<ImportedWalk> {
   if (file.sizeBytes > MAX_FILE_SIZE_MB * 1024 * 1024) {
     throw new GpxError(`That file is too large. GPX files can be up to ${MAX_FILE_SIZE_MB} MB.`);
   }
-  const gpx = await readGpx(await file.readText());
+  // iOS refuses to read a binary file, such as a photo or a FIT file, as text.
+  const xml = await file.readText().catch(() => {
+    throw new GpxError('That file couldn’t be read. Choose a GPX file saved as UTF-8.');
+  });
+  const gpx = await readGpx(xml);
   const segments = gpx.segments.map(sampleSegment).filter(segment => segment.length > 1);
   if (segments.length === 0) {
     throw new GpxError('That GPX file has no track or route in it.');

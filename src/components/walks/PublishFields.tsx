@@ -59,6 +59,7 @@ function useAreaNameSuggestion(visibleStart: Coordinate | null) {
   const { getValues, setValue } = useFormContext<RouteFormValues>();
   const suggestion = usePlaceNameQuery(visibleStart).data?.areaName;
   useEffect(() => {
+    setValue('isAreaNameRequired', suggestion === null);
     if (suggestion && getValues('areaName') === '') {
       setValue('areaName', suggestion);
     }

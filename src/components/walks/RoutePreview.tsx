@@ -41,7 +41,7 @@ export function RoutePreview({ query, track, visibleTrack }: RoutePreviewProps):
     return (
       <Banner
         icon="shield-home-outline"
-        message="All of this walk is close to its start, its end or your home, so there’s nothing to show as a route. You’ll still keep the walk."
+        message="All of this walk is close to its start, its end or your home, so there’s nothing to show as a route unless an end is a public spot. You’ll still keep the walk."
       />
     );
   }

@@ -74,7 +74,6 @@ const useStyles = createStylesHook(colors => ({
     padding: spacing.md,
   },
   thumbnail: {
-    flexGrow: 0,
     width: THUMBNAIL_SIZE,
     height: THUMBNAIL_SIZE,
     borderRadius: radius.input,

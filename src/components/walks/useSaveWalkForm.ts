@@ -23,6 +23,7 @@ const DEFAULT_VALUES: SaveFormValues = {
   photos: [],
   isPublishing: false,
   areaName: '',
+  isAreaNameRequired: false,
   isStartPublic: false,
   isEndPublic: false,
   isPosting: false,

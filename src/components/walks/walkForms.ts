@@ -14,6 +14,8 @@ export interface WalkFormValues extends WalkAttributes {
 export interface RouteFormValues extends WalkAttributes {
   title: string;
   areaName: string;
+  /** The gazetteer knows no town nearby, so the server could not fill in the area. */
+  isAreaNameRequired: boolean;
   isStartPublic: boolean;
   isEndPublic: boolean;
   sharedPhotoIds: string[];
@@ -29,7 +31,14 @@ const titleSchema = createTextSchema({
   ...limits.walkTitle,
   requiredMessage: 'Give your walk a title.',
 });
-const areaNameSchema = createTextSchema({ maxLength: limits.areaName.maxLength });
+const areaNameSchema = Joi.when('isAreaNameRequired', {
+  is: true,
+  then: createTextSchema({
+    ...limits.areaName,
+    requiredMessage: 'Name the area, so that parents can find the route.',
+  }),
+  otherwise: createTextSchema({ maxLength: limits.areaName.maxLength }),
+});
 const answerSchema = Joi.any()
   .invalid(null)
   .messages({ 'any.invalid': 'A route needs this answer.' });

@@ -42,6 +42,7 @@ function getDefaultValues({ content, routeUpload }: OwnWalk): RouteFormValues {
     ...pickAttributes(draft ?? content),
     title: draft?.name ?? content.title,
     areaName: draft?.areaName ?? '',
+    isAreaNameRequired: false,
     isStartPublic: draft?.isStartPublic ?? false,
     isEndPublic: draft?.isEndPublic ?? false,
     sharedPhotoIds: routeUpload?.photos.map(photo => photo.id) ?? [],
