@@ -156,6 +156,6 @@ test('a walk reaches the server exactly once, wherever the app is terminated', a
         expect(progress.isSaveConfirmed ? [1] : [0, 1]).toContain(size);
       }
     }),
-    { seed: 1, numRuns: 60 },
+    { seed: 1, numRuns: 60, endOnFailure: true },
   );
 }, 180_000);
