@@ -1,4 +1,6 @@
 import { createInMemoryAccounts } from './accounts';
+import { createInMemoryEvents } from './events';
+import { createInMemoryNotifications } from './notifications';
 import { createInMemoryPlaces } from './places';
 import { createInMemoryCommunity } from './community';
 import { createInMemoryRoutes } from './routes';
@@ -9,6 +11,8 @@ export function createInMemoryResources() {
   const accounts = createInMemoryAccounts();
   return {
     accounts,
+    events: createInMemoryEvents(accounts),
+    notifications: createInMemoryNotifications(),
     places: createInMemoryPlaces(),
     community: createInMemoryCommunity(accounts),
     routes: createInMemoryRoutes(accounts),

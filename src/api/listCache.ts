@@ -1,4 +1,5 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
+import { isNetworkError } from './errors';
 import { getPageItems, updatePageItems } from './pagination';
 import type { Page } from './types';
 
@@ -23,14 +24,18 @@ export function updateListedItems<Item>(
   }
 }
 
-/** The most recently fetched data under `queryKey`, for browsing offline after the key changed. */
-export function findLatestData<Data>(
+/** Without a network or data of its own, `query` gets the latest data cached under `queryKey`. */
+export function withOfflineFallback<Query extends { data: unknown; error: unknown }>(
   queryClient: QueryClient,
+  query: Query,
   queryKey: QueryKey,
-): Data | undefined {
+): Query {
+  if (query.data !== undefined || !isNetworkError(query.error)) {
+    return query;
+  }
   const [latestQuery] = queryClient
     .getQueryCache()
     .findAll({ queryKey })
     .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-  return latestQuery?.state.data as Data | undefined;
+  return { ...query, data: latestQuery?.state.data };
 }

@@ -9,8 +9,8 @@ import {
 } from '@tanstack/react-query';
 import { useApi } from '../context/UserScopeContext';
 import type { Coordinate } from '../utils/geometry';
-import { ignoreNotFoundError, isNetworkError, isNotFoundError } from './errors';
-import { findLatestData } from './listCache';
+import { ignoreNotFoundError, isNotFoundError } from './errors';
+import { withOfflineFallback } from './listCache';
 import { cursorPagination } from './pagination';
 import {
   findListedPost,
@@ -44,11 +44,7 @@ export function useNearbyFeedQuery(origin: Coordinate): PostsQuery {
     queryFn: ({ pageParam: cursor, signal }) =>
       api.get('/feed', { query: { tab: 'nearby', ...origin, cursor }, signal }),
   });
-  const fallbackData =
-    query.data === undefined && isNetworkError(query.error)
-      ? findLatestData<PostPages>(queryClient, postKeys.allNearby)
-      : undefined;
-  return fallbackData ? ({ ...query, data: fallbackData } as PostsQuery) : query;
+  return withOfflineFallback(queryClient, query, postKeys.allNearby);
 }
 
 export function useAuthorPostsQuery(id: string): PostsQuery {

@@ -5,6 +5,7 @@ import { useRecoveryPrompt } from '../components/record/useRecoveryPrompt';
 import { useSavedRoutesSync } from '../hooks/useSavedRoutesSync';
 import { useRefusalToasts } from '../hooks/useUploads';
 import { DiscoverScreen } from '../screens/discover/DiscoverScreen';
+import { EventsScreen } from '../screens/events/EventsScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { ProfileTabScreen } from '../screens/profile/ProfileTabScreen';
 import { RecordScreen } from '../screens/record/RecordScreen';
@@ -35,6 +36,7 @@ export function TabNavigator(): ReactElement {
       <Tabs.Screen name="Discover" component={DiscoverScreen} />
       <Tabs.Screen name="Record" component={RecordScreen} />
       <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Events" component={EventsScreen} />
       <Tabs.Screen name="Profile" component={ProfileTabScreen} />
     </Tabs.Navigator>
   );

@@ -55,6 +55,8 @@ export type SignedInParameters = {
 
   // Events
   Event: { eventId: string };
+  EventEditor: { eventId: string } | undefined;
+  Attendees: { eventId: string };
   Notifications: undefined;
 
   // Profile

@@ -6,9 +6,9 @@ import type { RealtimeEvents, Topic } from './realtimeEvents';
  * Subscribes to a topic while mounted. Events are not replayed, so `refetch` runs whenever the
  * subscription starts or is restored.
  */
-export function useTopic(topic: Topic, refetch: () => void): void {
+export function useTopic(topic: Topic, refetch?: () => void): void {
   const { realtime } = useUserScope();
-  const handleSettled = useEffectEvent(refetch);
+  const handleSettled = useEffectEvent(() => refetch?.());
   useEffect(() => realtime.subscribe(topic, () => handleSettled()), [realtime, topic]);
 }
 

@@ -6,6 +6,10 @@ import type { CurrentUser } from '../api/credentials';
 import { createQueryClient } from '../api/queryClient';
 import type { Session } from '../api/session';
 import type { SendRequest } from '../api/transport';
+import {
+  connectNotificationDelivery,
+  connectReminders,
+} from '../notifications/connectNotifications';
 import { ACTIVE_ROUTE_GROUP, syncOfflineMaps } from '../offline/offlineMaps';
 import { createPrefixedStorage } from '../offline/prefixedStorage';
 import { clearPersistedQueries, persistQueries, restoreQueries } from '../offline/queryPersistence';
@@ -16,6 +20,7 @@ import { createSavedRoutes, type SavedRoutes } from '../offline/savedRoutes';
 import { createLocationWatcher, type LocationWatcher } from '../recording/locationWatcher';
 import type { Recorder } from '../recording/recorderTypes';
 import { connectRecordingNotification } from '../recording/recordingNotification';
+import { connectEventUpdates } from '../realtime/connectEventUpdates';
 import { createRealtimeClient, type RealtimeClient } from '../realtime/realtimeClient';
 import type { Services } from '../services';
 import type { KeyValueStorage } from '../services/storage';
@@ -79,7 +84,13 @@ export async function createUserScope(
   cleanups.push(persistQueries(queryClient, storage));
 
   const realtime = createRealtimeClient({ services, session, userId });
-  cleanups.push(realtime.dispose);
+  const notificationDependencies = { services, api, queryClient, realtime, userId };
+  cleanups.push(
+    realtime.dispose,
+    connectEventUpdates(realtime, queryClient),
+    connectNotificationDelivery(notificationDependencies),
+    connectReminders(notificationDependencies),
+  );
 
   const locationWatcher = createLocationWatcher(services.location);
   cleanups.push(

@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { getInputStyle } from '../../../styles/surfaces';
 import { createStylesHook, useTheme } from '../../../styles/theme';
-import { radius, spacing, typography } from '../../../styles/tokens';
+import { spacing, typography } from '../../../styles/tokens';
 import { countCharacters } from '../../../utils/validation';
 import { IconButton } from '../IconButton';
 import { Column, Row } from '../Stack';
@@ -75,12 +76,7 @@ export function TextField({
 }
 
 const useStyles = createStylesHook(colors => ({
-  box: {
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
-    borderRadius: radius.input,
-    backgroundColor: colors.surface,
-  },
+  box: getInputStyle(colors),
   focusedBox: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalidBox: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
   input: {

@@ -1,0 +1,121 @@
+import { SAMPLE_POSITION } from '../../dev/fakes/deviceSettings';
+import { captureScreen } from '../support/captureScreen';
+import { hostEvent, joinEvent, openEvent, searchMeetingPoint } from '../support/events';
+import { expect, test } from '../support/fixtures';
+
+async function openSeededPhone(backend, openPhone) {
+  await backend.seed();
+  return openPhone({ account: await backend.logIn('maya@pramble.test', 'pramble-test') });
+}
+
+function chooseSection(phone, name: string) {
+  return phone.page.getByRole('radio', { name }).click();
+}
+
+test('event lists and notifications', async ({ backend, openPhone }) => {
+  const phone = await openSeededPhone(backend, openPhone);
+  await phone.openTab('Events');
+  await expect(phone.getText('Feed the ducks')).toBeVisible();
+  await captureScreen(phone, 'events');
+
+  await phone.pressButton('View');
+  await expect(phone.getText('Walk cancelled')).toBeVisible();
+  await captureScreen(phone, 'notifications');
+  await chooseSection(phone, 'Preferences');
+  await captureScreen(phone, 'notification-preferences');
+
+  await phone.pressButton('Back');
+  await phone.updateSettings({ isOnline: false });
+  await chooseSection(phone, 'My events');
+  await captureScreen(phone, 'events-own-offline');
+});
+
+test('event details', async ({ backend, openPhone }) => {
+  const phone = await openSeededPhone(backend, openPhone);
+  const titles = {
+    'event-going': 'Buggies and coffee',
+    'event-full': 'Feed the ducks',
+    'event-cancelled': 'Dads’ harbour stroll',
+    'event-hosting': 'New parents’ first walk',
+  };
+  for (const [name, title] of Object.entries(titles)) {
+    await openEvent(phone, title);
+    await expect(phone.getText('Get directions')).toBeVisible();
+    await captureScreen(phone, name);
+    await phone.pressButton('Back');
+  }
+  await openEvent(phone, titles['event-hosting']);
+  await phone.pressButton('See who’s going');
+  await expect(phone.getButton(/^Remove/).first()).toBeVisible();
+  await captureScreen(phone, 'event-attendees');
+});
+
+test('event editor', async ({ backend, openPhone }) => {
+  const account = await backend.createAccount('Sam');
+  const body = { homeLat: SAMPLE_POSITION.lat, homeLng: SAMPLE_POSITION.lng, units: 'mi' };
+  const user = await account.api.patch('/me', { body });
+  const phone = await openPhone({ account: { ...account, user } });
+  await phone.openTab('Events');
+  await expect(phone.getText('Nothing planned yet')).toBeVisible();
+  await captureScreen(phone, 'events-empty');
+
+  await phone.pressButton('Host event');
+  await phone.pressButton('Create event');
+  await captureScreen(phone, 'event-editor-invalid');
+
+  await phone.fillField('Title', 'Buggies and coffee');
+  await searchMeetingPoint(phone, 'Kaisaniemen puisto');
+  await phone.page.getByRole('switch', { name: 'Limit the numbers' }).click();
+  await phone.page.getByRole('textbox', { name: 'Capacity' }).focus();
+  await captureScreen(phone, 'event-editor-near-home');
+});
+
+test('event with the longest text', async ({ backend, openPhone }) => {
+  const names = ['Maximiliana Featherstonehaugh', 'Sam', 'Tom'];
+  const [host, account, blocked] = await Promise.all(names.map(backend.createAccount));
+  const event = await hostEvent(host, {
+    title: 'Wednesday waddle for twins, triplets and weary grandparents',
+    meetLabel:
+      'The second set of iron gates on the north side of the park, between the tennis courts and the little blue ice cream hut',
+    durationMin: 720,
+    capacity: 50,
+  });
+  await joinEvent(blocked, event);
+  await account.api.post('/blocks', { body: { blockedId: blocked.user.id } });
+  const phone = await openPhone({ account });
+  await phone.openTab('Events');
+  await expect(phone.getText(event.title)).toBeVisible();
+  await captureScreen(phone, 'events-long-text');
+
+  await openEvent(phone, event.title);
+  await expect(phone.getText('Someone you blocked is going.')).toBeVisible();
+  await captureScreen(phone, 'event-long-text');
+
+  await phone.pressButton('Going');
+  await expect(phone.getText('Hear if plans change')).toBeVisible();
+  await captureScreen(phone, 'event-verify-email');
+});
+
+test('event loading, error, removed and empty states', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await backend.createAccount('Sam') });
+  const heldRoutes = [];
+  await phone.page.route(/\/events\?/, route => heldRoutes.push(route));
+  await phone.openTab('Events');
+  await captureScreen(phone, 'events-loading');
+
+  await Promise.all(heldRoutes.map(route => route.abort()));
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen(phone, 'events-error');
+
+  await phone.openLink('pramble://notifications');
+  await expect(phone.getText('All quiet')).toBeVisible();
+  await captureScreen(phone, 'notifications-empty');
+
+  const eventId = crypto.randomUUID();
+  await phone.openLink(`pramble://events/${eventId}`);
+  await expect(phone.getText('This event is no longer available.')).toBeVisible();
+  await captureScreen(phone, 'event-removed');
+
+  await phone.page.goto(`${backend.apiUrl}/e/${eventId}`);
+  await phone.page.screenshot({ path: 'screenshots/event-share-page.large.light.png' });
+});

@@ -1,0 +1,116 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useNearbyEventsQuery, useOwnEventsQuery } from '../../api/events';
+import { limits } from '../../api/generated/limits';
+import { Button } from '../../components/common/Button';
+import { MessageView } from '../../components/common/MessageView';
+import { Screen } from '../../components/common/Screen';
+import { SegmentedControl } from '../../components/common/SegmentedControl';
+import { Row } from '../../components/common/Stack';
+import { Text } from '../../components/common/Text';
+import { EventList } from '../../components/events/EventList';
+import { EventListSkeleton } from '../../components/events/EventRow';
+import { UnreadUpdatesBanner } from '../../components/notifications/UnreadUpdatesBanner';
+import { OriginButton } from '../../components/places/OriginButton';
+import { PlacePrompt } from '../../components/places/PlacePrompt';
+import { useUnits } from '../../context/UserScopeContext';
+import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { spacing } from '../../styles/tokens';
+import { formatDistance } from '../../utils/formatMeasurements';
+import type { Coordinate } from '../../utils/geometry';
+
+type EventSection = 'nearby' | 'own';
+
+const SECTION_OPTIONS = [
+  { value: 'nearby', label: 'Nearby' },
+  { value: 'own', label: 'My events' },
+] as const;
+
+export function EventsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [section, setSection] = useState<EventSection>('nearby');
+  const openEditor = () => navigation.navigate('EventEditor');
+  return (
+    <Screen
+      kind="tab"
+      title="Events"
+      accessory={<Button label="Host event" icon="plus" size="small" onPress={openEditor} />}
+    >
+      <View style={styles.block}>
+        <SegmentedControl<EventSection>
+          label="Events section"
+          options={SECTION_OPTIONS}
+          value={section}
+          onChange={setSection}
+        />
+        <UnreadUpdatesBanner />
+      </View>
+      {section === 'nearby' ? (
+        <NearbySection onHost={openEditor} />
+      ) : (
+        <OwnEvents onShowNearby={() => setSection('nearby')} />
+      )}
+    </Screen>
+  );
+}
+
+function NearbySection({ onHost }: { onHost(): void }) {
+  const { status, origin } = useSearchOrigin();
+  if (origin) {
+    return <NearbyEvents origin={origin} onHost={onHost} />;
+  }
+  return status === 'needsPlace' ? (
+    <PlacePrompt />
+  ) : (
+    <View style={styles.block}>
+      <EventListSkeleton />
+    </View>
+  );
+}
+
+function NearbyEvents({ origin, onHost }: { origin: Coordinate; onHost(): void }) {
+  const radius = formatDistance(limits.eventRadiusKm.default * 1000, useUnits(), 0);
+  return (
+    <EventList
+      query={useNearbyEventsQuery(origin)}
+      header={
+        <Row style={styles.originRow}>
+          <Text color="textMuted">Within {radius} of</Text>
+          <OriginButton />
+        </Row>
+      }
+      emptyView={
+        <MessageView
+          icon="calendar-heart"
+          title="Nothing planned yet"
+          message="Pick a time and a park gate, and other parents nearby can join you."
+          action={{ label: 'Host the first walk', onPress: onHost }}
+        />
+      }
+    />
+  );
+}
+
+function OwnEvents({ onShowNearby }: { onShowNearby(): void }) {
+  return (
+    <EventList
+      query={useOwnEventsQuery()}
+      header={<View style={styles.spacer} />}
+      emptyView={
+        <MessageView
+          icon="calendar-check-outline"
+          title="Your diary is clear"
+          message="Events you host or join appear here, wherever they are."
+          action={{ label: 'See what’s nearby', onPress: onShowNearby }}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  originRow: { justifyContent: 'space-between' },
+  spacer: { height: spacing.sm },
+});
