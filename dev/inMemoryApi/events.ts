@@ -65,7 +65,7 @@ export function createInMemoryEvents({ user }: InMemoryAccounts) {
       items: findEvent(path.id).attendees,
       nextCursor: null,
     }),
-    'DELETE /events/{id}/attendees/{userId}': ({ path }) => {
+    'DELETE /events/{id}/attendees/{userId}': ({ path }): undefined => {
       const event = findEvent(path.id);
       event.attendees = event.attendees.filter(attendee => attendee.id !== path.userId);
     },

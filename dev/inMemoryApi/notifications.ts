@@ -34,7 +34,7 @@ export function createInMemoryNotifications() {
       items: rows.filter(row => !query.has('undelivered') || !row.isDelivered),
       nextCursor: null,
     }),
-    'PATCH /me/notifications': ({ body }) => {
+    'PATCH /me/notifications': ({ body }): undefined => {
       for (const row of rows.filter(({ id }) => body.ids.includes(id))) {
         row.isDelivered = true;
         row.isRead ||= body.state === 'read';

@@ -42,7 +42,7 @@ function AttendeeRow({ eventId, person }: { eventId: string; person: Schemas['Us
     const isConfirmed = await requestConfirmation({
       title: `Remove ${person.displayName}?`,
       message: 'We’ll tell them, and they won’t be able to join this event again.',
-      confirmLabel: 'Remove',
+      confirmLabel: 'Remove from event',
       isDestructive: true,
     });
     if (isConfirmed) {

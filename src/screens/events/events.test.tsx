@@ -124,7 +124,7 @@ describe('an event', () => {
     await pressButton('See who’s going');
 
     await pressButton('Remove Tom');
-    await pressButton(/^Remove$/);
+    await pressButton('Remove from event');
 
     expect(await screen.findByText(/Nobody is going yet/)).toBeOnTheScreen();
   });
