@@ -31,7 +31,7 @@ export async function openEvent(phone: Phone, title: string) {
 /** Starts in the event editor. */
 export async function searchMeetingPoint(phone: Phone, searchText: string) {
   await phone.pressButton(/^Meeting point/);
-  await phone.page.getByRole('searchbox', { name: 'Address, park or postcode' }).fill(searchText);
+  await phone.page.getByRole('searchbox', { name: 'Address or postcode' }).fill(searchText);
   await phone.page.getByRole('button', { name: searchText }).first().click();
   await phone.pressButton('Use this spot');
 }

@@ -33,7 +33,7 @@ it('keeps edits made after the response to creation was lost', async () => {
   await openNewEvent();
   await fillField('Title', 'Duks');
   await pressButton(/^Meeting point/);
-  await fillField('Address, park or postcode', 'Belle Vue');
+  await fillField('Address or postcode', 'Belle Vue');
   await pressButton(/Belle Vue Park/);
   await pressButton('Use this spot');
   api.failNext('POST /events', 'lostResponse');
