@@ -57,7 +57,9 @@ test('feed, post and people', async ({ backend, openPhone }) => {
 
 test('new post', async ({ backend, openPhone }) => {
   const account = await logInToSeed(backend);
-  await account.api.patch('/me', { body: { units: 'mi', displayName: 'Maya Okafor-Featherstonehaugh' } });
+  await account.api.patch('/me', {
+    body: { units: 'mi', displayName: 'Maya Okafor-Featherstonehaugh' },
+  });
   const phone = await openPhone({ account });
   await phone.openTab('Feed');
   await phone.pressButton('New post');

@@ -86,6 +86,26 @@ FOR EACH ROW EXECUTE FUNCTION relocate_posts_of_walk();
 CREATE TRIGGER relocate_posts AFTER INSERT OR UPDATE OF polyline, hidden ON routes
 FOR EACH ROW EXECUTE FUNCTION relocate_posts_of_route();
 
+-- A walk is public only while a post shows it. Locking first lets a concurrent post be seen.
+CREATE FUNCTION refresh_walk_visibility(posted_walk_id uuid) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM FROM walks WHERE id = posted_walk_id FOR NO KEY UPDATE;
+  UPDATE walks SET visibility = CASE
+    WHEN EXISTS (SELECT FROM posts WHERE walk_id = walks.id AND NOT hidden) THEN 'public'
+    ELSE 'private'::walk_visibility
+  END
+  WHERE id = posted_walk_id;
+END $$;
+
+CREATE FUNCTION refresh_visibility_of_posted_walk() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM refresh_walk_visibility(NEW.walk_id);
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER refresh_walk_visibility AFTER UPDATE OF hidden ON posts
+FOR EACH ROW EXECUTE FUNCTION refresh_visibility_of_posted_walk();
+
 CREATE FUNCTION delete_empty_post() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   DELETE FROM posts WHERE id = NEW.id;

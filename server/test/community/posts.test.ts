@@ -10,6 +10,7 @@ import {
   createUser,
   hideRow,
   origin,
+  updateRow,
 } from '../support/factories.js';
 import { useTestServer } from '../support/testServer.js';
 import { publishWalk, saveWalk } from '../support/walkRequests.js';
@@ -203,6 +204,25 @@ describe('deleting', () => {
     const { reader, post } = await arrangeWalkPost();
 
     expect((await reader.api.delete(`/posts/${post.id}`)).status).toBe(403);
+  });
+});
+
+describe('moderation', () => {
+  test('hiding a walk’s only post hides the walk', async () => {
+    const { reader, walk, post } = await arrangeWalkPost();
+
+    await hideRow(server, 'posts', post.id);
+
+    expect((await reader.api.get(`/walks/${walk.id}`)).status).toBe(404);
+  });
+
+  test('a restored post has its walk and location again', async () => {
+    const { post, readPost } = await arrangeWalkPost();
+    await hideRow(server, 'posts', post.id);
+
+    await updateRow(server, 'posts', post.id, { hidden: false });
+
+    expect(await readPost()).toEqual(post);
   });
 });
 

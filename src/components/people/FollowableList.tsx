@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../api/pagination';
 import type { PeopleQuery } from '../../api/people';
 import { useUserScope } from '../../context/UserScopeContext';
@@ -21,10 +22,17 @@ export function FollowableList({ query, emptyView }: FollowableListProps): React
         <PersonRow
           person={person}
           description={person.bio}
-          accessory={person.id !== userId && <FollowButton person={person} size="small" />}
+          accessory={
+            person.id !== userId && (
+              <FollowButton person={person} size="small" style={styles.button} />
+            )
+          }
         />
       )}
       emptyView={emptyView}
     />
   );
 }
+
+// Wide enough for either label, so that rows align and a press does not move the text.
+const styles = StyleSheet.create({ button: { minWidth: 108 } });

@@ -30,7 +30,7 @@ export function PersonRow({
     <>
       <Avatar displayName={person.displayName} avatarUrl={person.avatarUrl} size={AVATAR_SIZE} />
       <Column isFlexible>
-        <Text variant="bodyStrong" numberOfLines={1}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {person.displayName}
         </Text>
         {description ? (

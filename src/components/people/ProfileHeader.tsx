@@ -4,7 +4,6 @@ import type { Profile } from '../../api/people';
 import { spacing } from '../../styles/tokens';
 import { Avatar } from '../common/Avatar';
 import { Badge } from '../common/Badge';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -22,7 +21,6 @@ export function ProfileHeader({ profile, isOwnProfile }: ProfileHeaderProps): Re
   const { displayName, avatarUrl, bio, isFollower } = profile;
   return (
     <Column gap="lg" style={styles.header}>
-      <ConnectionBanner contentName="posts" />
       <Row gap="lg">
         <Avatar displayName={displayName} avatarUrl={avatarUrl} size={AVATAR_SIZE} />
         <Column gap="xs" isFlexible>

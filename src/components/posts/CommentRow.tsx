@@ -47,13 +47,15 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps): ReactEle
         onPress={() => navigation.navigate('User', { userId: author.id })}
         style={styles.avatar}
       >
-        <Avatar displayName={author.displayName} avatarUrl={author.avatarUrl} size={36} />
+        <Avatar displayName={author.displayName} avatarUrl={author.avatarUrl} size={38} />
       </Touchable>
       <Column isFlexible>
-        <Text variant="small" color="textMuted">
-          <Text variant="smallStrong">{author.displayName}</Text> ·{' '}
-          {formatTimeAgo(comment.createdAt)}
-        </Text>
+        <Row isWrapping style={styles.byline}>
+          <Text variant="smallStrong">{author.displayName}</Text>
+          <Text variant="small" color="textMuted">
+            {formatTimeAgo(comment.createdAt)}
+          </Text>
+        </Row>
         <Text>{comment.text}</Text>
       </Column>
       <IconButton
@@ -68,5 +70,6 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
-  avatar: { width: touchTarget.standard, height: touchTarget.standard, justifyContent: 'center' },
+  byline: { rowGap: 0 },
+  avatar: { width: touchTarget.standard, height: touchTarget.standard },
 });

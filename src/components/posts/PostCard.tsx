@@ -9,6 +9,7 @@ import { getPostAttachment } from '../../utils/postAttachment';
 import { IconButton } from '../common/IconButton';
 import { useMenu } from '../common/overlays/useMenu';
 import { Panel } from '../common/Panel';
+import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { PersonRow } from '../people/PersonRow';
 import { PostActions } from './PostActions';
@@ -73,6 +74,11 @@ export const PostCard = memo(function PostCardContent({
         </Touchable>
       ) : (
         summary
+      )}
+      {!summary && post.photoUrls.length === 0 && (
+        <Text color="textMuted" style={postStyles.summary}>
+          This route is no longer available.
+        </Text>
       )}
       <PostActions post={post} onComment={() => onComment(post)} />
     </Panel>

@@ -63,8 +63,8 @@ export function PostMedia({ photoUrls, track }: PostMediaProps): ReactElement | 
 const TILE_GAP = 2;
 
 const styles = StyleSheet.create({
-  wideMap: { height: 168 },
-  mosaic: { flexDirection: 'row', gap: TILE_GAP, height: 208 },
+  wideMap: { aspectRatio: 2.2 },
+  mosaic: { flexDirection: 'row', gap: TILE_GAP, aspectRatio: 1.8 },
   mainTile: { flex: 7 },
   sideTile: { flex: 4, gap: TILE_GAP },
   overflowBadge: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },

@@ -1,8 +1,10 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { postKeys } from '../../api/postCache';
 import { useFollowingFeedQuery, useNearbyFeedQuery } from '../../api/posts';
-import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { IconButton } from '../../components/common/IconButton';
 import { MessageView } from '../../components/common/MessageView';
 import { Screen } from '../../components/common/Screen';
@@ -14,6 +16,7 @@ import { PlacePrompt } from '../../components/places/PlacePrompt';
 import { PostList } from '../../components/posts/PostList';
 import { PostSkeleton } from '../../components/posts/PostSkeleton';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import type { TabParameters } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
 import type { Coordinate } from '../../utils/geometry';
 
@@ -24,9 +27,22 @@ const SECTION_OPTIONS = [
   { value: 'nearby', label: 'Nearby' },
 ] as const;
 
-export function FeedScreen(): ReactElement {
+export function FeedScreen({
+  navigation: tabNavigation,
+}: BottomTabScreenProps<TabParameters, 'Feed'>): ReactElement {
   const navigation = useNavigation();
+  const queryClient = useQueryClient();
   const [section, setSection] = useState<FeedSection>('following');
+
+  // The tab stays mounted, so nothing else would fetch newer posts on returning to it.
+  useEffect(
+    () =>
+      tabNavigation.addListener('tabPress', () => {
+        void queryClient.invalidateQueries({ queryKey: postKeys.lists });
+      }),
+    [tabNavigation, queryClient],
+  );
+
   return (
     <Screen
       kind="tab"
@@ -68,21 +84,18 @@ function FollowingFeed({ onShowNearby }: { onShowNearby(): void }) {
   const navigation = useNavigation();
   const query = useFollowingFeedQuery();
   return (
-    <>
-      {query.data && <ConnectionBanner contentName="posts" style={styles.block} />}
-      <PostList
-        query={query}
-        showsQueuedPosts
-        emptyView={
-          <MessageView
-            icon="account-multiple-plus-outline"
-            message="Follow parents to see their walks here."
-            action={{ label: 'Find parents', onPress: () => navigation.navigate('FindParents') }}
-            secondaryAction={{ label: 'See who’s nearby', onPress: onShowNearby }}
-          />
-        }
-      />
-    </>
+    <PostList
+      query={query}
+      showsQueuedPosts
+      emptyView={
+        <MessageView
+          icon="account-multiple-plus-outline"
+          message="Follow parents to see their walks here."
+          action={{ label: 'Find parents', onPress: () => navigation.navigate('FindParents') }}
+          secondaryAction={{ label: 'See who’s nearby', onPress: onShowNearby }}
+        />
+      }
+    />
   );
 }
 
@@ -104,26 +117,23 @@ function NearbyFeed({ origin }: { origin: Coordinate }) {
   const navigation = useNavigation();
   const query = useNearbyFeedQuery(origin);
   return (
-    <>
-      {query.data && <ConnectionBanner contentName="posts" style={styles.block} />}
-      <PostList
-        query={query}
-        showsQueuedPosts
-        header={
-          <Row style={styles.originRow}>
-            <Text color="textMuted">Posts around</Text>
-            <OriginButton />
-          </Row>
-        }
-        emptyView={
-          <MessageView
-            icon="camera-outline"
-            message="Nobody has posted around here yet. Yours could be the first."
-            action={{ label: 'Share a walk', onPress: () => navigation.navigate('NewPost') }}
-          />
-        }
-      />
-    </>
+    <PostList
+      query={query}
+      showsQueuedPosts
+      header={
+        <Row style={styles.originRow}>
+          <Text color="textMuted">Posts around</Text>
+          <OriginButton />
+        </Row>
+      }
+      emptyView={
+        <MessageView
+          icon="camera-outline"
+          message="Nobody has posted around here yet. Yours could be the first."
+          action={{ label: 'Share a walk', onPress: () => navigation.navigate('NewPost') }}
+        />
+      }
+    />
   );
 }
 

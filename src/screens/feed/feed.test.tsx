@@ -47,7 +47,9 @@ test('explains a wholly masked map', async () => {
 
   await openFeed(api);
 
-  expect(await screen.findByLabelText('Map hidden to protect where this walk starts')).toBeVisible();
+  expect(
+    await screen.findByLabelText('Map hidden to protect where this walk starts'),
+  ).toBeVisible();
 });
 
 test('Retry loads a feed that failed', async () => {
@@ -120,4 +122,16 @@ test('Nearby keeps the last posts when the phone has moved without a network', a
 
   await waitFor(() => expect(api.listRequests('GET /feed').at(-1).query.get('lat')).toBe('51.6'));
   expect(await screen.findByText('Fed the ducks')).toBeVisible();
+});
+
+test('returning to the tab fetches newer posts', async () => {
+  const { api, author } = await arrangePost();
+  await openFeed(api);
+  await screen.findByText('Fed the ducks');
+  await openTab('Profile');
+  api.community.addPost(author, { caption: 'Puddles!' });
+
+  await openTab('Feed');
+
+  expect(await screen.findByText('Puddles!')).toBeVisible();
 });

@@ -52,7 +52,10 @@ test('keeps the caption while a walk is chosen, and posts both', async () => {
 
   await pressButton('Post');
 
-  expect(await waitForPostBody(api)).toMatchObject({ walkId: 'walk', caption: 'Slept all the way' });
+  expect(await waitForPostBody(api)).toMatchObject({
+    walkId: 'walk',
+    caption: 'Slept all the way',
+  });
 });
 
 test('shares only the walk’s photos that were ticked', async () => {
@@ -101,4 +104,16 @@ test('asks before discarding a caption', async () => {
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('Share to feed on a route posts that route', async () => {
+  const api = await startTestApi();
+  const route = api.routes.addRoute();
+  await renderApp(api, { initialUrl: `pramble://routes/${route.id}` });
+  await pressButton('Route options');
+  await pressButton(/Share to feed/);
+
+  await pressButton('Post');
+
+  expect((await waitForPostBody(api)).routeId).toBe(route.id);
 });

@@ -42,7 +42,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
     const isConfirmed = await requestConfirmation({
       title: `Unblock ${user.displayName}?`,
       message: 'You’ll see each other’s posts, reviews, routes and events again.',
-      confirmLabel: 'Unblock',
+      confirmLabel: 'Yes, unblock',
     });
     if (isConfirmed) {
       unblockMutation.mutate(user.id, { onError: error => showToast(getErrorMessage(error)) });

@@ -83,7 +83,7 @@ test('unblocking empties the Blocked users list', async () => {
   await pressButton(/Blocked users/);
 
   await pressButton('Unblock Priya');
-  await pressButton('Unblock');
+  await pressButton('Yes, unblock');
 
   await waitFor(() => expect(screen.getByText('Nobody is blocked')).toBeVisible());
 });

@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import type { Database } from '../../database/connection.js';
 import { createOnce } from '../../database/createOnce.js';
 import { isRouteVisible } from '../../database/visibility.js';
@@ -66,21 +67,7 @@ export async function removePost(
     throw createForbiddenError('You can only delete your own posts.');
   }
   await database.transaction().execute(async transaction => {
-    // Serialises with a new post of the same walk, which the update below must see.
-    await transaction
-      .selectFrom('walks')
-      .select('id')
-      .where('id', '=', walkId)
-      .forUpdate()
-      .execute();
     await transaction.deleteFrom('posts').where('id', '=', postId).execute();
-    await transaction
-      .updateTable('walks')
-      .set({ visibility: 'private' })
-      .where('id', '=', walkId)
-      .where(({ not, exists, selectFrom }) =>
-        not(exists(selectFrom('posts').select('posts.id').where('walkId', '=', walkId))),
-      )
-      .execute();
+    await sql`SELECT refresh_walk_visibility(${walkId})`.execute(transaction);
   });
 }
