@@ -57,7 +57,8 @@ BEGIN
   visible_track := coalesce(
     (SELECT polyline FROM routes WHERE id = NEW.route_id AND NOT hidden AND polyline <> ''),
     (SELECT visible_polyline FROM walks WHERE id = NEW.walk_id AND visibility = 'public'));
-  first_point := ST_StartPoint(ST_LineFromEncodedPolyline(nullif(visible_track, '')));
+  -- An encoded point takes at most 12 characters.
+  first_point := (decode_polyline(left(visible_track, 12)))[1];
   NEW.lat := coalesce(ST_Y(first_point), NEW.area_lat);
   NEW.lng := coalesce(ST_X(first_point), NEW.area_lng);
   RETURN NEW;

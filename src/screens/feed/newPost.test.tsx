@@ -110,7 +110,6 @@ test('Share to feed on a route posts that route', async () => {
   const api = await startTestApi();
   const route = api.routes.addRoute();
   await renderApp(api, { initialUrl: `pramble://routes/${route.id}` });
-  await pressButton('Route options');
   await pressButton(/Share to feed/);
 
   await pressButton('Post');
