@@ -63,7 +63,7 @@ export function DiscoverScreen(): ReactElement {
         <FilterChips />
       </Column>
       {!isMapShown && <DiscoverList search={search} origin={origin} />}
-      {!isMapShown && origin && (
+      {!isMapShown && search.routes.length > 0 && (
         <View style={styles.modeButton}>
           <ModeButton targetMode="map" onPress={() => setMode('map')} />
         </View>
