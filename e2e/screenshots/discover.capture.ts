@@ -18,10 +18,21 @@ function scrollTo(phone, text) {
     .evaluate(element => element.scrollIntoView({ block: 'center' }));
 }
 
+async function pressFirstPin({ page }) {
+  const map = page.getByTestId('map');
+  const position = await map.evaluate(container => {
+    const pin = container.map
+      .queryRenderedFeatures()
+      .find(({ source, properties }) => source === 'pins' && properties.count === 1);
+    return { ...container.map.project(pin.geometry.coordinates) };
+  });
+  await map.click({ position });
+}
+
 test('Discover', async ({ backend, openPhone }) => {
   const phone = await openSeededPhone(backend, openPhone);
   const { page } = phone;
-  await phone.pressButton('Save to favourites');
+  await page.getByRole('button', { name: 'Save to favourites' }).first().click();
   await captureScreen(phone, 'discover-list');
 
   await toggleChip(phone, 'Buggy-friendly');
@@ -37,6 +48,14 @@ test('Discover', async ({ backend, openPhone }) => {
 
   await phone.pressButton('Map');
   await captureScreen(phone, 'discover-map');
+
+  await pressFirstPin(phone);
+  await phone.getButton(/Buggy-friendly/).waitFor();
+  await captureScreen(phone, 'discover-map-selected');
+
+  await phone.openTab('Profile');
+  await phone.pressButton(/Favourites/);
+  await captureScreen(phone, 'favourites');
 });
 
 test('Route detail', async ({ backend, openPhone }) => {

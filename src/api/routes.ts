@@ -46,16 +46,16 @@ export function useRouteQuery(routeId: string | undefined): UseQueryResult<Route
   });
 }
 
-interface RouteOrSummary extends Pick<UseQueryResult<Route>, 'error' | 'refetch'> {
+export interface RouteOrSummary extends Pick<UseQueryResult<Route>, 'error' | 'refetch'> {
   data: Route | RouteSummary | undefined;
   details: Route | undefined;
 }
 
 /** Until the route has loaded, and when it cannot, `data` is its summary from a cached list. */
-export function useRouteOrSummary(routeId: string): RouteOrSummary {
+export function useRouteOrSummary(routeId: string | undefined): RouteOrSummary {
   const queryClient = useQueryClient();
   const { data: details, error, refetch } = useRouteQuery(routeId);
-  const findSummary = () => (details ? undefined : findListedRoute(queryClient, routeId));
+  const findSummary = () => (details || !routeId ? undefined : findListedRoute(queryClient, routeId));
   const summary = useSyncExternalStore(
     useCallback(
       listener => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),

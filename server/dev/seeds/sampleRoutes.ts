@@ -19,7 +19,7 @@ const definitions: RouteDefinition[] = [
     name: 'Kaisaniemi Park loop',
     areaName: 'Kaisaniemi',
     owner: aino,
-    waypoints: `60.17385,24.9443 60.1752,24.9422 60.1771,24.9421 60.1762,24.9455 60.1758,24.9498
+    waypoints: `60.17385,24.9443 60.1752,24.9422 60.1765,24.9424 60.1762,24.9455 60.1758,24.9498
       60.1741,24.9495 60.17385,24.9443`,
   },
   {

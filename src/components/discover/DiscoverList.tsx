@@ -24,8 +24,6 @@ export function DiscoverList({ search, origin }: DiscoverListProps): ReactElemen
   };
   const clearAction = { label: 'Clear filters', onPress: search.clearCriteria };
   return (
-    <>
-      <SearchNotices isRadiusExpanded={search.isRadiusExpanded} style={styles.notice} />
       <PagedList
         // A new search starts at the top of the list.
         key={JSON.stringify([origin, search.criteria])}
@@ -33,6 +31,7 @@ export function DiscoverList({ search, origin }: DiscoverListProps): ReactElemen
         items={search.routes}
         keyExtractor={route => route.id}
         renderItem={({ item }) => <RouteListItem route={item} origin={origin} />}
+ListHeaderComponent={<SearchNotices isRadiusExpanded={search.isRadiusExpanded} style={styles.notice} />}
         skeleton={<RouteListSkeleton />}
         emptyView={
           <MessageView
@@ -44,10 +43,9 @@ export function DiscoverList({ search, origin }: DiscoverListProps): ReactElemen
         }
         bottomClearance={MODE_BUTTON_CLEARANCE}
       />
-    </>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  notice: { marginBottom: spacing.md },
 });

@@ -1,23 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { usePlaceNameQuery } from '../../api/places';
-import { useRouteQuery, type RouteSummary } from '../../api/routes';
+import { useRouteOrSummary } from '../../api/routes';
 import type { SearchOriginResult } from '../../hooks/useSearchOrigin';
 import { getFloatingStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
-import { radius, spacing, touchTarget } from '../../styles/tokens';
+import { spacing, touchTarget } from '../../styles/tokens';
 import type { Coordinate } from '../../utils/geometry';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { IconButton } from '../common/IconButton';
-import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column } from '../common/Stack';
 import { PinMap } from '../map/PinMap';
-import { ROUTE_TILE_HEIGHT, RouteTile } from '../routes/RouteTile';
+import { useRouteTrack } from '../routes/useRouteTrack';
 import { ModeButton } from './ModeButton';
 import { NO_ROUTES_MESSAGE, SearchNotices } from './SearchNotices';
+import { SelectedRouteTile } from './SelectedRouteTile';
 import { useDiscoverMap } from './useDiscoverMap';
 import type { DiscoverSearch } from './useDiscoverSearch';
 
@@ -36,6 +34,8 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
   const map = useDiscoverMap(origin, search);
   const [pressedId, setPressedId] = useState<string | null>(null);
   const selectedId = map.pins.find(pin => pin.id === pressedId && pin.count === 1)?.id ?? null;
+  const selection = useRouteOrSummary(selectedId ?? undefined);
+  const selectedTrack = useRouteTrack(selection.data);
   const hasNoMatch = search.query.isSuccess && search.routes.length === 0 && map.pins.length === 0;
   const clearAction = { label: 'Clear filters', onPress: search.clearCriteria };
 
@@ -50,6 +50,7 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
       <PinMap
         pins={map.pins}
         selectedId={selectedId}
+        selectedTrack={selectedTrack}
         camera={map.camera}
         position={searchOrigin.devicePosition}
         padding={{ top: topInset }}
@@ -81,12 +82,7 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
             style={styles.locateButton}
           />
         </View>
-        {selectedId && (
-          <SelectedRoute
-            routeId={selectedId}
-            listedRoute={search.routes.find(route => route.id === selectedId)}
-          />
-        )}
+        {selectedId && <SelectedRouteTile query={selection} />}
       </Column>
     </View>
   );
@@ -106,35 +102,8 @@ function SearchAreaButton({ center, onChoose }: SearchAreaButtonProps): ReactEle
       icon="magnify"
       label="Search this area"
       onPress={() => onChoose({ label, ...center })}
-      style={[styles.floating, styles.searchAreaButton]}
+      style={styles.searchAreaButton}
     />
-  );
-}
-
-interface SelectedRouteProps {
-  routeId: string;
-  listedRoute: RouteSummary | undefined;
-}
-
-function SelectedRoute({ routeId, listedRoute }: SelectedRouteProps): ReactElement {
-  const styles = useStyles();
-  const navigation = useNavigation();
-  const query = useRouteQuery(routeId);
-  const route = query.data ?? listedRoute;
-  if (route) {
-    const openRoute = () => navigation.navigate('Route', { routeId });
-    return <RouteTile route={route} onPress={openRoute} style={styles.floating} />;
-  }
-  if (query.error) {
-    const action = { label: 'Retry', onPress: query.refetch };
-    return <Banner message={getErrorMessage(query.error)} action={action} />;
-  }
-  return (
-    <View style={[styles.floating, styles.skeleton]}>
-      <Skeleton>
-        <SkeletonBlock height={ROUTE_TILE_HEIGHT} />
-      </Skeleton>
-    </View>
   );
 }
 
@@ -144,7 +113,5 @@ const useStyles = createStylesHook(colors => ({
   bottomOverlay: { bottom: spacing.xl },
   controls: { minHeight: touchTarget.standard, pointerEvents: 'box-none' },
   locateButton: { position: 'absolute', right: 0, bottom: 0 },
-  floating: getFloatingStyle(colors),
-  searchAreaButton: { alignSelf: 'center' },
-  skeleton: { borderRadius: radius.card },
+  searchAreaButton: { ...getFloatingStyle(colors), alignSelf: 'center' },
 }));

@@ -5,14 +5,14 @@ import type { Schemas } from '../../api/types';
 import { useStableValue } from '../../hooks/useStableValue';
 import type { CameraTarget, MapViewport } from '../../services/map';
 import { expandBounds } from '../../utils/bounds';
-import { measureDistanceM, type Coordinate } from '../../utils/geometry';
+import { getTrackBounds, type Coordinate } from '../../utils/geometry';
 import { getRouteStart } from '../../utils/routes';
 import type { MapPin } from '../map/PinMap';
 import type { DiscoverSearch } from './useDiscoverSearch';
 
-const FRAMED_ROUTE_COUNT = 8;
-const MIN_FRAME_RADIUS_M = 400;
-const EMPTY_FRAME_RADIUS_M = 2500;
+const FRAMED_ROUTE_COUNT = 6;
+const FRAME_MARGIN_M = 150;
+const EMPTY_FRAME_ZOOM = 12;
 
 export interface DiscoverMapState {
   camera: CameraTarget;
@@ -23,13 +23,12 @@ export interface DiscoverMapState {
   resetCamera(): void;
 }
 
-/** Centres the origin, and is wide enough to show the nearest routes. */
 function frameNearestRoutes(origin: Coordinate, routes: RouteSummary[]): CameraTarget {
-  const farthestRoute = routes.slice(0, FRAMED_ROUTE_COUNT).at(-1);
-  const radiusM = farthestRoute
-    ? Math.max(MIN_FRAME_RADIUS_M, measureDistanceM(origin, getRouteStart(farthestRoute)))
-    : EMPTY_FRAME_RADIUS_M;
-  return { bounds: expandBounds([origin.lng, origin.lat, origin.lng, origin.lat], radiusM) };
+  const starts = routes.slice(0, FRAMED_ROUTE_COUNT).map(getRouteStart);
+  const bounds = starts.length > 0 && getTrackBounds([[origin, ...starts]]);
+  return bounds
+    ? { bounds: expandBounds(bounds, FRAME_MARGIN_M) }
+    : { center: origin, zoom: EMPTY_FRAME_ZOOM };
 }
 
 function toMapPin({ hasBuggyBadge, ...pin }: Schemas['RoutePin']): MapPin {

@@ -5,14 +5,16 @@ import {
   createPinLayers,
   createPositionLayers,
   createSelectedPinLayers,
+  createTrackLayers,
   getPinLayerId,
 } from '../../styles/map/overlayLayers';
-import type { Coordinate } from '../../utils/geometry';
+import type { Coordinate, Track } from '../../utils/geometry';
 import { addPadding } from './camera';
 import { MapSurface, type CommonMapProps } from './MapSurface';
-import { createPointCollection, useOverlay, usePointOverlay, type MapPoint } from './overlays';
+import { createPointCollection, useLineOverlay, useOverlay, usePointOverlay, type MapPoint } from './overlays';
 
 const GROUP_ZOOM_STEP = 2;
+const EMPTY_TRACK: Track = [];
 
 export interface MapPin extends Coordinate {
   id: string;
@@ -24,6 +26,8 @@ export interface MapPin extends Coordinate {
 export interface PinMapProps extends CommonMapProps {
   pins: MapPin[];
   selectedId: string | null;
+  /** Drawn beneath the pins. */
+  selectedTrack?: Track;
   /** The map moves whenever this object's identity changes. */
   camera: CameraTarget;
   position?: Coordinate | null;
@@ -48,6 +52,7 @@ export function PinMap(props: PinMapProps): ReactElement {
     .filter(pin => pin.id === selectedId)
     .map(pin => convertPin(pin, 'selected'));
   const overlays = [
+    useLineOverlay('track', props.selectedTrack ?? EMPTY_TRACK, createTrackLayers),
     usePointOverlay('position', position ? [position] : [], createPositionLayers),
     useOverlay('pins', pinData, createPinLayers, true),
     usePointOverlay('selection', selectedPoints, createSelectedPinLayers),

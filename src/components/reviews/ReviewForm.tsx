@@ -3,7 +3,9 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { limits } from '../../api/generated/limits';
+import { useToast } from '../../context/ToastContext';
 import { useUserScope } from '../../context/UserScopeContext';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { getReviewUploadId, type ReviewUpload } from '../../offline/reviewUpload';
 import type { DraftPhoto } from '../../offline/uploadTypes';
@@ -41,6 +43,8 @@ export interface ReviewFormProps {
 
 export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProps): ReactElement {
   const navigation = useNavigation();
+  const showToast = useToast();
+  const isOnline = useConnectionStatus() === 'online';
   const { uploadQueue } = useUserScope();
   const { control, formState, submission } = useValidatedForm({
     schema: reviewSchema,
@@ -53,6 +57,7 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
         payload,
         photos,
       });
+      showToast(isOnline ? 'Thanks for your review!' : 'Saved. It will upload when you’re back online.');
       liftDiscardGuard();
       navigation.goBack();
     },

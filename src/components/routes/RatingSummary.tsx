@@ -15,7 +15,7 @@ export function RatingSummary({ route, isCompact = false }: RatingSummaryProps):
   if (route.reviewCount === 0) {
     return (
       <Text variant="small" color="textMuted">
-        {isCompact ? 'No reviews' : 'No reviews yet'}
+        {isCompact ? 'Unrated' : 'No reviews yet'}
       </Text>
     );
   }
