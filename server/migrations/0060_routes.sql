@@ -112,7 +112,6 @@ CREATE TABLE routes (
   hidden boolean NOT NULL DEFAULT false,
   created_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX routes_start_position_index ON routes USING gist (start_position) WHERE NOT hidden;
 CREATE INDEX routes_search_text_index ON routes USING gin (search_text gin_trgm_ops);
 CREATE INDEX routes_owner_index ON routes (owner_id);
 

@@ -50,18 +50,18 @@ async function searchWithinRadius(
   // that the outer query can order them by ID.
   const nearestRoutes = database
     .selectFrom('routes')
-    .selectAll()
-    .select(distance.as('distance'))
+    .select(['id', distance.as('distance')])
     .where(sql<boolean>`routes.start_position <@ circle(${origin}, ${projectedRadius})`)
     .where(sql<boolean>`(${distance}, routes.id) > (${lastDistance}, ${lastId})`)
     .where(matchesFilters(viewerId, search))
     .orderBy('distance')
     .fetch(limit + 1, 'with ties');
   const query = database
-    .selectFrom(nearestRoutes.as('routes'))
+    .selectFrom(nearestRoutes.as('nearest'))
+    .innerJoin('routes', 'routes.id', 'nearest.id')
     .select([selectRouteSummary(viewerId).as('summary'), 'distance'])
     .orderBy('distance')
-    .orderBy('id')
+    .orderBy('nearest.id')
     .limit(limit + 1);
 
   // Search text is planned each time: a rare word is found faster through the trigram index.
