@@ -45,7 +45,10 @@ test('acceptance check 1: a new account has no routes and no walks', async ({ op
   await expect(phone.getText('No walks yet')).toBeVisible();
 });
 
-test('acceptance check 6: filters list a matching route and hide it otherwise', async ({ backend, openPhone }) => {
+test('acceptance check 6: filters list a matching route and hide it otherwise', async ({
+  backend,
+  openPhone,
+}) => {
   const owner = await backend.createAccount('Priya');
   await publishRoute(owner);
   await publishRoute(owner, { name: 'Long coast path', distanceM: 6000 });
@@ -91,7 +94,10 @@ test('acceptance check 7: posting a review again replaces it', async ({ backend,
   await expect(phone.page.getByTestId('review')).toHaveCount(1);
 });
 
-test('acceptance check 11: without location, a typed town centres the results', async ({ backend, openPhone }) => {
+test('acceptance check 11: without location, a typed town centres the results', async ({
+  backend,
+  openPhone,
+}) => {
   const owner = await backend.createAccount('Priya');
   await publishRoute(owner);
   await publishRoute(owner, { name: 'Abbey meadows', start: { lat: 51.75, lng: -0.34 } });
@@ -110,7 +116,10 @@ test('acceptance check 11: without location, a typed town centres the results', 
   await expect(getRouteItem(phone, 'Harbour path')).toBeHidden();
 });
 
-test('one request fills the first page of routes, outlines included', async ({ backend, openPhone }) => {
+test('one request fills the first page of routes, outlines included', async ({
+  backend,
+  openPhone,
+}) => {
   const owner = await backend.createAccount('Priya');
   for (const name of ['First route', 'Second route', 'Third route']) {
     await publishRoute(owner, { name });
@@ -124,7 +133,10 @@ test('one request fills the first page of routes, outlines included', async ({ b
   expect(requestedPaths.filter(path => path.startsWith('/routes'))).toEqual(['/routes']);
 });
 
-test('a favourite opens offline with its details, reviews, map and photos', async ({ backend, openPhone }) => {
+test('a favourite opens offline with its details, reviews, map and photos', async ({
+  backend,
+  openPhone,
+}) => {
   const owner = await backend.createAccount('Priya');
   await publishRoute(owner);
   const ownerPhone = await openPhone({ account: owner });
@@ -151,7 +163,10 @@ test('a favourite opens offline with its details, reviews, map and photos', asyn
   await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
 });
 
-test('a cold start with no network, three days later and 2 km away, is still signed in and shows the cached routes', async ({ backend, openPhone }) => {
+test('a cold start with no network, three days later and 2 km away, is still signed in and shows the cached routes', async ({
+  backend,
+  openPhone,
+}) => {
   await publishRoute(await backend.createAccount('Priya'));
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
   await expect(getRouteItem(phone, 'Harbour path')).toBeVisible();

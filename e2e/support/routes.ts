@@ -5,6 +5,8 @@ import { encodeTrack } from '../../src/utils/geometry';
 import type { Account } from './backend';
 import type { Phone } from './phone';
 
+const THUMB_WIDTH = 20;
+
 /** Saves a straight walk from `start` and publishes it with both ends public. */
 export async function publishRoute(
   { api }: Account,
@@ -64,6 +66,6 @@ export async function dragDistanceSlider({ page }: Phone, name: string, distance
   await slider.hover();
   const { x, y, width, height } = (await slider.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + (width * distanceKm) / 20, y + height / 2, { steps: 4 });
+  await page.mouse.move(x + THUMB_WIDTH / 2 + ((width - THUMB_WIDTH) * distanceKm) / 20, y + height / 2, { steps: 4 });
   await page.mouse.up();
 }

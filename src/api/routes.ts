@@ -55,7 +55,8 @@ export interface RouteOrSummary extends Pick<UseQueryResult<Route>, 'error' | 'r
 export function useRouteOrSummary(routeId: string | undefined): RouteOrSummary {
   const queryClient = useQueryClient();
   const { data: details, error, refetch } = useRouteQuery(routeId);
-  const findSummary = () => (details || !routeId ? undefined : findListedRoute(queryClient, routeId));
+  const findSummary = () =>
+    details || !routeId ? undefined : findListedRoute(queryClient, routeId);
   const summary = useSyncExternalStore(
     useCallback(
       listener => queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),

@@ -84,7 +84,7 @@ describe('distance from the origin', () => {
     expect(await listNames({ radius: 2000 })).toEqual([]);
   });
 
-  it.each([90, -90])('answers at latitude %d', async lat => {
+  it.each([90, -90, Number.MIN_VALUE])('answers at latitude %d', async lat => {
     await searchRoutes({ lat }).expect(200);
   });
 });
@@ -249,6 +249,11 @@ describe('pins', () => {
     await addRoute('Blocked');
     await createBlock(server, viewer, owner);
     expect(await listPins()).toEqual([]);
+  });
+
+  it('accepts an area of the smallest possible size', async () => {
+    const size = Number.MIN_VALUE;
+    expect(await listPins({ west: 0, south: 0, east: size, north: size })).toEqual([]);
   });
 
   it('refuses an inverted area', async () => {

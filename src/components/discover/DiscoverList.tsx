@@ -24,25 +24,27 @@ export function DiscoverList({ search, origin }: DiscoverListProps): ReactElemen
   };
   const clearAction = { label: 'Clear filters', onPress: search.clearCriteria };
   return (
-      <PagedList
-        // A new search starts at the top of the list.
-        key={JSON.stringify([origin, search.criteria])}
-        query={search.query}
-        items={search.routes}
-        keyExtractor={route => route.id}
-        renderItem={({ item }) => <RouteListItem route={item} origin={origin} />}
-ListHeaderComponent={<SearchNotices isRadiusExpanded={search.isRadiusExpanded} style={styles.notice} />}
-        skeleton={<RouteListSkeleton />}
-        emptyView={
-          <MessageView
-            icon="baby-carriage"
-            message={NO_ROUTES_MESSAGE}
-            action={search.hasCriteria ? clearAction : recordAction}
-            secondaryAction={search.hasCriteria ? recordAction : undefined}
-          />
-        }
-        bottomClearance={MODE_BUTTON_CLEARANCE}
-      />
+    <PagedList
+      // A new search starts at the top of the list.
+      key={JSON.stringify([origin, search.criteria])}
+      query={search.query}
+      items={search.routes}
+      keyExtractor={route => route.id}
+      renderItem={({ item }) => <RouteListItem route={item} origin={origin} />}
+      ListHeaderComponent={
+        <SearchNotices isRadiusExpanded={search.isRadiusExpanded} style={styles.notice} />
+      }
+      skeleton={<RouteListSkeleton />}
+      emptyView={
+        <MessageView
+          icon="baby-carriage"
+          message={NO_ROUTES_MESSAGE}
+          action={search.hasCriteria ? clearAction : recordAction}
+          secondaryAction={search.hasCriteria ? recordAction : undefined}
+        />
+      }
+      bottomClearance={MODE_BUTTON_CLEARANCE}
+    />
   );
 }
 

@@ -19,7 +19,9 @@ export function SelectedRouteTile({ query }: { query: RouteOrSummary }): ReactEl
     return <RouteTile route={route} onPress={openRoute} style={styles.floating} />;
   }
   if (error) {
-    return <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />;
+    return (
+      <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
+    );
   }
   return (
     <View style={styles.floating}>

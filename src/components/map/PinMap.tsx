@@ -11,7 +11,13 @@ import {
 import type { Coordinate, Track } from '../../utils/geometry';
 import { addPadding } from './camera';
 import { MapSurface, type CommonMapProps } from './MapSurface';
-import { createPointCollection, useLineOverlay, useOverlay, usePointOverlay, type MapPoint } from './overlays';
+import {
+  createPointCollection,
+  useLineOverlay,
+  useOverlay,
+  usePointOverlay,
+  type MapPoint,
+} from './overlays';
 
 const GROUP_ZOOM_STEP = 2;
 const EMPTY_TRACK: Track = [];

@@ -57,7 +57,9 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
         payload,
         photos,
       });
-      showToast(isOnline ? 'Thanks for your review!' : 'Saved. It will upload when you’re back online.');
+      showToast(
+        isOnline ? 'Thanks for your review!' : 'Saved. It will upload when you’re back online.',
+      );
       liftDiscardGuard();
       navigation.goBack();
     },

@@ -56,7 +56,7 @@ const useStyles = createStylesHook(colors => ({
     minHeight: ROUTE_TILE_HEIGHT,
     overflow: 'hidden',
   },
-  thumbnail: { flexGrow: 0, width: '26%' },
+  thumbnail: { width: '26%' },
   body: { justifyContent: 'center', padding: spacing.md },
   details: { rowGap: 0 },
 }));

@@ -27,7 +27,9 @@ function relaunchApp(api, device, settings = {}) {
 
 function moveMap(device, center) {
   const bounds = [center.lng - 0.01, center.lat - 0.01, center.lng + 0.01, center.lat + 0.01];
-  act(() => device.map.latestProps.onViewportChange({ bounds, center, zoom: 14, isUserMove: true }));
+  act(() =>
+    device.map.latestProps.onViewportChange({ bounds, center, zoom: 14, isUserMove: true }),
+  );
 }
 
 describe('list', () => {
@@ -66,7 +68,11 @@ describe('list', () => {
 
   it('says when the search radius was expanded', async () => {
     const api = await startTestApi();
-    api.handlers['GET /routes'] = () => ({ items: [buildRoute()], nextCursor: null, radiusM: 50_000 });
+    api.handlers['GET /routes'] = () => ({
+      items: [buildRoute()],
+      nextCursor: null,
+      radiusM: 50_000,
+    });
     await renderApp(api);
     expect(await screen.findByText(/Nothing within 10 km.*50 km/)).toBeOnTheScreen();
   });
@@ -82,7 +88,10 @@ describe('list', () => {
 
   it('rolls a favourite back when its request fails', async () => {
     const { api } = await renderWithRoute();
-    api.failNext('PUT /me/favourites/{id}', new Refusal(404, { code: 'not_found', message: 'Gone.' }));
+    api.failNext(
+      'PUT /me/favourites/{id}',
+      new Refusal(404, { code: 'not_found', message: 'Gone.' }),
+    );
     await pressButton('Save to favourites');
     await screen.findByText('Gone.');
     expect(screen.getByRole('button', { name: 'Save to favourites' })).toBeOnTheScreen();
@@ -161,14 +170,16 @@ describe('search', () => {
   it('recentres on a suggested place and clears the text', async () => {
     const { api } = await renderWithRoute();
     await fillField(SEARCH_LABEL, 'Newport');
-    await pressButton(/^Newport/);
+    await userEvent.press(await screen.findByText('Wales'));
     await waitFor(() => expect(Number(getLastSearch(api).get('lat'))).toBeCloseTo(51.6, 1));
     expect(getLastSearch(api).has('q')).toBe(false);
   });
 
   it('recentres on the best place when submitted text matches no route', async () => {
     await renderApp(await startTestApi());
-    await userEvent.type(await screen.findByLabelText(SEARCH_LABEL), 'Newport', { submitEditing: true });
+    await userEvent.type(await screen.findByLabelText(SEARCH_LABEL), 'Newport', {
+      submitEditing: true,
+    });
     expect(await screen.findByLabelText('Change location: Newport')).toBeOnTheScreen();
   });
 });
@@ -181,11 +192,13 @@ describe('map', () => {
     await pressButton('Map');
     moveMap(device, center);
     await waitFor(() =>
-      expect(device.map.latestProps.overlays.find(({ id }) => id === 'pins').data.features).toHaveLength(2),
+      expect(
+        device.map.latestProps.overlays.find(({ id }) => id === 'pins').data.features,
+      ).toHaveLength(2),
     );
     await act(() => device.map.latestProps.onPress(center));
     expect(await screen.findByText('Far meadow')).toBeOnTheScreen();
-    expect(screen.queryByText(route.name)).toBeNull();
+    expect(screen.queryByText(route.name)).not.toBeOnTheScreen();
   });
 
   it('moves the origin with Search this area', async () => {

@@ -68,7 +68,9 @@ describe('Route detail', () => {
     const { device } = await openRoute();
     await pressButton('Route options');
     await pressButton('Export GPX');
-    await waitFor(() => expect(device.dialogs.sharedFiles).toMatchObject([{ name: 'Harbour path.gpx' }]));
+    await waitFor(() =>
+      expect(device.dialogs.sharedFiles).toMatchObject([{ name: 'Harbour path.gpx' }]),
+    );
   });
 
   it('drops a removed route from Discover', async () => {
@@ -120,7 +122,7 @@ describe('Write review', () => {
     await screen.findByText('waiting to upload');
 
     act(() => device.settings.setState({ isOnline: true }));
-    await waitFor(() => expect(screen.queryByText('waiting to upload')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('waiting to upload')).not.toBeOnTheScreen());
     expect(route.ownReview.text).toBe('Ducks!');
   });
 
@@ -151,6 +153,6 @@ describe('Write review', () => {
     await pressButton('Delete review');
     await screen.findByText('Delete review?');
     await pressButton('Delete review');
-    await waitFor(() => expect(screen.queryByTestId('review')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('review')).not.toBeOnTheScreen());
   });
 });
