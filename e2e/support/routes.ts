@@ -66,6 +66,10 @@ export async function dragDistanceSlider({ page }: Phone, name: string, distance
   await slider.hover();
   const { x, y, width, height } = (await slider.boundingBox())!;
   await page.mouse.down();
-  await page.mouse.move(x + THUMB_WIDTH / 2 + ((width - THUMB_WIDTH) * distanceKm) / 20, y + height / 2, { steps: 4 });
+  await page.mouse.move(
+    x + THUMB_WIDTH / 2 + ((width - THUMB_WIDTH) * distanceKm) / 20,
+    y + height / 2,
+    { steps: 4 },
+  );
   await page.mouse.up();
 }

@@ -1,8 +1,11 @@
 -- Web Mercator metres. The projection is conformal, so within 50 km its distances rank routes as
 -- true ones do to within 1%, and an index on `point` orders by them without a recheck.
+-- Rounding to 1e-9 degrees stops a denormal argument from raising an underflow error.
 CREATE FUNCTION project_to_mercator(lat double precision, lng double precision) RETURNS point
 LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
-RETURN point(6371008.8 * radians(lng), 6371008.8 * asinh(tan(radians(lat))));
+RETURN point(
+  6371008.8 * radians(round(lng * 1e9) / 1e9),
+  6371008.8 * asinh(tan(radians(round(lat * 1e9) / 1e9))));
 
 -- ST_LineFromEncodedPolyline drops repeated points, which shifts the segment starts, and adds up
 -- steps in single precision, which drifts by metres. Either can move a line into a privacy zone.

@@ -11,7 +11,7 @@ import { routeSummarySchema, selectRouteSummary } from './summary.js';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
 
-const radiusSchema = z.number().positive().max(limits.routeRadiusM.expanded);
+const radiusSchema = z.number().min(1).max(limits.routeRadiusM.expanded);
 
 /** The last row's projected distance and ID, and the radius that the first page used. */
 const cursorSchema = z.tuple([z.number().min(0), idSchema, radiusSchema]);
