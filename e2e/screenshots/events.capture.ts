@@ -3,6 +3,9 @@ import { captureScreen } from '../support/captureScreen';
 import { hostEvent, joinEvent, openEvent, searchMeetingPoint } from '../support/events';
 import { expect, test } from '../support/fixtures';
 
+// The sample region's time zone.
+test.use({ timezoneId: 'Europe/Helsinki' });
+
 async function openSeededPhone(backend, openPhone) {
   await backend.seed();
   return openPhone({ account: await backend.logIn('maya@pramble.test', 'pramble-test') });
@@ -68,6 +71,11 @@ test('event editor', async ({ backend, openPhone }) => {
   await phone.page.getByRole('switch', { name: 'Limit the numbers' }).click();
   await phone.page.getByRole('textbox', { name: 'Capacity' }).focus();
   await captureScreen(phone, 'event-editor-near-home');
+
+  await phone.pressButton('Create event');
+  await expect(phone.getText(/Nobody yet/)).toBeVisible();
+  await phone.pressButton('Cancel event');
+  await captureScreen(phone, 'event-cancel-confirmation');
 });
 
 test('event with the longest text', async ({ backend, openPhone }) => {
@@ -94,6 +102,12 @@ test('event with the longest text', async ({ backend, openPhone }) => {
   await phone.pressButton('Going');
   await expect(phone.getText('Hear if plans change')).toBeVisible();
   await captureScreen(phone, 'event-verify-email');
+
+  await phone.pressButton('Not now');
+  const path = { id: event.id, userId: account.user.id };
+  await host.api.delete('/events/{id}/attendees/{userId}', { path });
+  await expect(phone.getText('The host has removed you from this event.')).toBeVisible();
+  await captureScreen(phone, 'event-attendance-removed');
 });
 
 test('event loading, error, removed and empty states', async ({ backend, openPhone }) => {

@@ -63,13 +63,20 @@ export function AttendanceControls({ event }: { event: EventDetail }): ReactElem
   }
   const isFull = isEventFull(event);
   return (
-    <Button
-      label={isFull ? 'Full' : 'Going'}
-      icon={isFull ? undefined : 'check'}
-      isDisabled={isFull}
-      isBusy={isPending}
-      onPress={() => setAttendance(true, { onSuccess: handleJoined, onError: showError })}
-    />
+    <>
+      {isFull && (
+        <Text variant="small" color="textMuted" isCentered>
+          Every place is taken. Check back in case someone drops out.
+        </Text>
+      )}
+      <Button
+        label={isFull ? 'Full' : 'Going'}
+        icon={isFull ? undefined : 'check'}
+        isDisabled={isFull}
+        isBusy={isPending}
+        onPress={() => setAttendance(true, { onSuccess: handleJoined, onError: showError })}
+      />
+    </>
   );
 }
 

@@ -39,7 +39,7 @@ export function AttendeeSection({ event, isActive }: AttendeeSectionProps): Reac
       title={formatGoingCount(event)}
       accessory={isActive && <CapacityBadge event={event} />}
     >
-      {event.goingCount > 0 && (
+      {event.attendees.length > 0 && (
         <Row isWrapping>
           {event.attendees.map(({ id, displayName, avatarUrl }) => (
             <Touchable

@@ -74,7 +74,7 @@ function EventForm({ event, onSaved }: { event: EventDetail | null; onSaved(id: 
       title={event ? 'Edit event' : 'Host event'}
       footer={
         <>
-          {hasFieldErrors && <FieldMessage error="Check the fields marked in red." />}
+          {hasFieldErrors && <FieldMessage error="Some details above need another look." />}
           <SubmitButton label={event ? 'Save changes' : 'Create event'} submission={submission} />
         </>
       }
