@@ -12,7 +12,7 @@ function quoteDatabaseName(databaseUrl: string): string {
   return pg.escapeIdentifier(getDatabaseName(databaseUrl));
 }
 
-function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;

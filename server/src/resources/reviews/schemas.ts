@@ -11,7 +11,7 @@ import { userSummarySchema } from '../users/userSummary.js';
 
 const RATING_MESSAGE = `Choose ${limits.rating.min} to ${limits.rating.max} stars.`;
 
-const reviewTagSchema = z
+export const reviewTagSchema = z
   .enum([
     'buggy-friendly',
     'step-free',
