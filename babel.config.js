@@ -8,6 +8,8 @@ module.exports = api => {
   return {
     presets: ['module:@react-native/babel-preset'],
     plugins: [
+      // htmlparser2 uses "export * as", which React Native's preset does not transform.
+      '@babel/plugin-transform-export-namespace-from',
       [
         'transform-inline-environment-variables',
         { include: ['PRAMBLE_API_URL', 'PRAMBLE_SENTRY_DSN'] },

@@ -15,6 +15,8 @@ const CONTAINER_STYLE = { position: 'absolute', inset: 0 } as const;
 function moveCamera(map: MapLibreMap, camera: MapCamera, duration: number): void {
   const { padding } = camera;
   if ('bounds' in camera) {
+    // The map's own observer can report a new container size after this call.
+    map.resize();
     map.fitBounds(camera.bounds, { padding, duration, linear: true });
     return;
   }

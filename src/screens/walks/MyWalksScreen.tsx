@@ -33,7 +33,8 @@ export function MyWalksScreen({ navigation }: ScreenProps<'MyWalks'>): ReactElem
       title="My walks"
       accessory={
         <Button
-          label="Import GPX"
+          label="Import"
+          accessibleName="Import GPX"
           variant="link"
           isBusy={gpxImport.isPending}
           onPress={importWalk}
@@ -64,6 +65,7 @@ export function MyWalksScreen({ navigation }: ScreenProps<'MyWalks'>): ReactElem
             title="No walks yet"
             message="Record a walk and it will be kept here, just for you."
             action={{ label: 'Record a walk', onPress: openRecord }}
+            secondaryAction={{ label: 'Import a GPX file', onPress: importWalk }}
           />
         }
       />
