@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 import type { RouteSummary } from '../../api/routes';
 import { useUnits } from '../../context/UserScopeContext';
 import { getPanelStyle } from '../../styles/surfaces';
@@ -16,6 +16,8 @@ import { RatingSummary } from './RatingSummary';
 import { listTerrainLabels } from './routeOptions';
 
 export const ROUTE_TILE_HEIGHT = 108;
+/** On a narrower screen, a thumbnail would wrap every line of the text. */
+const MIN_WIDTH_FOR_THUMBNAIL = 340;
 
 interface RouteTileProps {
   route: RouteSummary;
@@ -26,10 +28,12 @@ interface RouteTileProps {
 /** A route in one compact row. */
 export function RouteTile({ route, onPress, style }: RouteTileProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL;
   const details = [formatDistance(route.distanceM, useUnits()), ...listTerrainLabels(route)];
   return (
     <Touchable onPress={() => onPress()} style={[styles.tile, style]}>
-      <TrackThumbnail track={route.outline} style={styles.thumbnail} />
+      {hasThumbnail && <TrackThumbnail track={route.outline} style={styles.thumbnail} />}
       <Column isFlexible gap="xs" style={styles.body}>
         <Text variant="subheading" numberOfLines={2}>
           {route.name}
