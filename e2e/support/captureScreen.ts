@@ -9,6 +9,16 @@ const PHONE_SIZES = {
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 };
 const ANIMATION_DURATION_MS = 500;
+const THUMBNAIL_TIMEOUT_MS = 8000;
+
+/** A thumbnail without a connection never gets its basemap, so a timeout is not a failure. */
+async function waitForThumbnails(page: Page) {
+  const hasBasemaps = () =>
+    [...document.querySelectorAll('[data-testid=track-outline]')].every(
+      outline => !outline.checkVisibility() || outline.querySelector('img'),
+    );
+  await page.waitForFunction(hasBasemaps, null, { timeout: THUMBNAIL_TIMEOUT_MS }).catch(() => {});
+}
 
 async function saveScreenshot(page: Page, fileName: string) {
   await page.waitForTimeout(ANIMATION_DURATION_MS);
@@ -17,6 +27,7 @@ async function saveScreenshot(page: Page, fileName: string) {
       map => !map.checkVisibility(),
     ),
   );
+  await waitForThumbnails(page);
   await page.screenshot({ path: `screenshots/${fileName}.png` });
 }
 
