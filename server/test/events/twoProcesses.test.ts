@@ -4,7 +4,7 @@ import { createAttendedEvent, getEvent, joinEvent } from '../support/events.js';
 import { createUser, hideRow } from '../support/factories.js';
 import { startServerProcess } from '../support/serverProcess.js';
 import { connectSocket, waitForEvent } from '../support/sockets.js';
-import { createClient, useTestServer } from '../support/testServer.js';
+import { useTestServer } from '../support/testServer.js';
 
 const inbox = await startSmtpInbox();
 const server = useTestServer();
@@ -17,6 +17,23 @@ beforeEach(async () => {
 }, 120_000);
 
 afterAll(() => inbox.close());
+
+function connectUser(user, processIndex) {
+  return processes[processIndex].connectUser(user);
+}
+
+test('50 simultaneous joins across two processes fill a remaining capacity of one', async () => {
+  const { host, event } = await createAttendedEvent(server, { capacity: 2 });
+  const users = await Promise.all(Array.from({ length: 50 }, () => createUser(server)));
+
+  const responses = await Promise.all(
+    users.map((user, index) => joinEvent(connectUser(user, index % 2), event)),
+  );
+
+  expect(responses.filter(({ status }) => status === 200)).toHaveLength(1);
+  expect(responses.filter(({ body }) => body.code === 'event_full')).toHaveLength(49);
+  expect((await getEvent(host, event)).goingCount).toBe(2);
+});
 
 test.each([
   ['attendance:changed', ({ attendee }, path) => attendee.api.delete(`${path}/attendance`)],
