@@ -42,7 +42,10 @@ export async function dropDatabase(databaseUrl: string): Promise<void> {
   await queryServer(databaseUrl, `DROP DATABASE IF EXISTS ${name} WITH (FORCE)`);
 }
 
-/** Returns the URL of a new migrated database with a unique name. The caller drops it. */
+/** A template for createTemporaryDatabase that has no tables or extensions. */
+export const EMPTY_TEMPLATE_URL = 'postgres:///template0';
+
+/** Returns the URL of a new database: a copy of the template, or else migrated. The caller drops it. */
 export async function createTemporaryDatabase(templateUrl?: string): Promise<string> {
   const name = `pramble_temporary_${randomBytes(8).toString('hex')}`;
   const databaseUrl = replaceDatabaseName(loadDevelopmentConfig().databaseUrl, name);

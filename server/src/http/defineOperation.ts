@@ -25,6 +25,8 @@ interface Contract<Params, Query, Body, Result> {
   status?: 201;
   /** For a body other than JSON, which the handler writes to `httpResponse` itself. */
   responseContentType?: string;
+  /** With `responseContentType`: when the handler answers 204 instead. */
+  noContentDescription?: string;
   /** Parses a multipart body in place of the JSON parser, after authentication. */
   multipartParser?: RequestHandler;
 }

@@ -13,7 +13,11 @@ function describeSuccess(operation: Operation): RouteConfig['responses'] {
     return { [operation.status ?? 200]: { description, content } };
   }
   if (operation.responseContentType) {
-    return { 200: { description, content: { [operation.responseContentType]: {} } } };
+    const { responseContentType, noContentDescription } = operation;
+    return {
+      200: { description, content: { [responseContentType]: {} } },
+      ...(noContentDescription && { 204: { description: noContentDescription } }),
+    };
   }
   return { 204: { description } };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+const MIN_NONZERO_DEGREES = 1e-12;
 
 interface LengthLimit {
   minLength?: number;
@@ -32,16 +33,27 @@ export function createTextSchema(label: string, limit: LengthLimit) {
 export const idSchema = z.uuid().toLowerCase();
 export const idParamsSchema = z.object({ id: idSchema });
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error for arithmetic on values very close to zero. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const coordinateSchema = z
   .object({ lat: latitudeSchema, lng: longitudeSchema })
   .meta({ id: 'Coordinate' });
 
-/** An ISO 8601 instant, in requests and responses. */
+function isSupportedTime(text: string): boolean {
+  const year = new Date(text).getUTCFullYear();
+  return year >= 1970 && year < 2200;
+}
+
+/** An ISO 8601 instant, converted to UTC: PostgreSQL refuses offsets above 15:59. */
 export const timestampSchema = z.iso
-  .datetime({ offset: true })
-  .refine(text => text >= '1970' && text < '2200', 'That date is out of range.');
+  .datetime({ offset: true, abort: true })
+  .refine(isSupportedTime, 'That date is out of range.')
+  .overwrite(text => new Date(text).toISOString());
 
 export const difficultySchema = z.enum(['easy', 'moderate', 'hard']).meta({ id: 'Difficulty' });
 export const surfaceSchema = z.enum(['paved', 'gravel', 'grass', 'mixed']).meta({ id: 'Surface' });

@@ -1,7 +1,7 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { createTemporaryDatabase, dropDatabase } from '../../dev/databases.js';
+import { createTemporaryDatabase, dropDatabase, EMPTY_TEMPLATE_URL } from '../../dev/databases.js';
 import { serverDirectory } from '../../src/config.js';
 import { withDatabase } from '../../src/database/connection.js';
 import { jobs } from '../../src/jobs/index.js';
@@ -19,7 +19,7 @@ async function createDatabase(templateUrl?: string) {
 }
 
 test('two processes that start on an empty database apply each migration once', async () => {
-  const databaseUrl = await createDatabase('postgres:///template0');
+  const databaseUrl = await createDatabase(EMPTY_TEMPLATE_URL);
 
   await Promise.all([1, 2].map(() => startServerProcess(server, { DATABASE_URL: databaseUrl })));
 

@@ -45,11 +45,19 @@ export interface TestServer extends Dependencies {
   startInstance(options?: object): Promise<TestServer>;
 }
 
+function copyTemplateDatabase() {
+  return createTemporaryDatabase(inject('templateDatabaseUrl'));
+}
+
 /**
  * Gives the test file its own database and a server on it. Rows persist between the file's tests.
- * `environment` overrides configuration variables; other options go to `startServer`.
+ * `createDatabase` returns another database's URL, and `environment` overrides configuration
+ * variables; other options go to `startServer`.
  */
-export function useTestServer(options = {}): TestServer {
+export function useTestServer({
+  createDatabase = copyTemplateDatabase,
+  ...options
+} = {}): TestServer {
   const testServer = {} as TestServer;
   const emails = [];
   const instances = [];
@@ -76,7 +84,7 @@ export function useTestServer(options = {}): TestServer {
   }
 
   beforeAll(async () => {
-    databaseUrl = await createTemporaryDatabase(inject('templateDatabaseUrl'));
+    databaseUrl = await createDatabase();
     mediaDirectory = await mkdtemp(join(tmpdir(), 'pramble-media-'));
     Object.assign(testServer, await startInstance(options));
   });

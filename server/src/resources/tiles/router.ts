@@ -13,7 +13,7 @@ const tileIndexSchema = createQueryNumberSchema(z.int().min(0));
 
 const getTile = definePublicOperation({
   operationId: 'getTile',
-  summary: 'Get a street-level vector tile, or 204 outside the imported regions',
+  summary: 'Get a street-level vector tile',
   method: 'get',
   path: '/tiles/:z/:x/:y.pbf',
   params: z
@@ -24,6 +24,7 @@ const getTile = definePublicOperation({
     })
     .refine(tile => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be less than 2^z.'),
   responseContentType: TILE_CONTENT_TYPE,
+  noContentDescription: 'Outside the imported regions',
   async handler({ database, params, httpResponse }) {
     const tile = await getCompressedTile(database, params);
     httpResponse.set('Cache-Control', CACHE_CONTROL);
