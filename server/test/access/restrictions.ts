@@ -47,7 +47,7 @@ export const restrictions = [
   ['the author is hidden', allKinds, hide('users', 'author')],
   ['the route is hidden', ['route', 'routePhoto'], hide('routes', 'route')],
   ['the review is hidden', ['review', 'reviewPhoto'], hide('reviews', 'review')],
-  ['the post is hidden', ['post'], hide('posts', 'post')],
+  ['the post is hidden', ['post', 'walk'], hide('posts', 'post')],
   ['the comment is hidden', ['comment'], hide('comments', 'comment')],
   ['the event is hidden', ['event'], hide('events', 'event')],
 

@@ -139,6 +139,7 @@ test('completes a purge whose first attempt failed', async () => {
   await server.runJobs();
   const { member } = await createDeletedMember();
   vi.spyOn(server.mediaStorage, 'delete').mockRejectedValueOnce(new Error('EIO'));
+  vi.spyOn(server.logger, 'error').mockReturnValueOnce();
   await server.runJobs();
   expect(await findRow(server, 'users', member.id)).toBeDefined();
 
