@@ -15,7 +15,8 @@ const MAX_LEG_COST = 1500;
 const FOOTPATH_KINDS = ['footway', 'path', 'pedestrian', 'cycleway', 'steps'];
 const ROAD_COST_FACTOR = 2.5;
 const REPEATED_EDGE_COST_FACTOR = 3;
-const DOMINANT_SURFACE_SHARE = 0.6;
+/** "Paved" promises more than the others, so it needs a larger share of the mapped length. */
+const MIN_SURFACE_SHARES = { paved: 0.85, gravel: 0.6, grass: 0.6 };
 
 function findNearestNode(nodes: Iterable<PathNode>, point: PlanePoint): PathNode {
   return [...nodes].reduce((nearest, node) =>
@@ -69,7 +70,7 @@ function classifyPathSurface(path: DirectedEdge[]) {
     measurePathM(path.filter(({ edge }) => classifySurface(edge.way) === surface));
   const mappedM = measurePathM(path) - measureSurfaceM('unknown');
   const dominantSurface = (['paved', 'gravel', 'grass'] as const).find(
-    surface => measureSurfaceM(surface) >= mappedM * DOMINANT_SURFACE_SHARE,
+    surface => measureSurfaceM(surface) >= mappedM * MIN_SURFACE_SHARES[surface],
   );
   return dominantSurface ?? ('mixed' as const);
 }
