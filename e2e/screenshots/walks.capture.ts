@@ -61,6 +61,10 @@ test('Walk detail and its editors', async ({ backend, openPhone }) => {
   await expect(phone.getText('waiting to upload')).toBeHidden();
   await captureScreen(phone, 'walk');
 
+  await phone.pressButton('Open full-screen map');
+  await captureScreen(phone, 'walk-map');
+
+  await phone.pressButton('Back');
   await scrollToText(phone, 'What others see');
   await captureScreen(phone, 'walk-others-view');
 

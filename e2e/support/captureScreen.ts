@@ -40,8 +40,9 @@ export async function captureScreen({ page }: Phone, name: string) {
   // Ends on the large light variant, which the test then continues in.
   for (const sizeName of ['small', 'large'] as const) {
     const { viewport, insets } = PHONE_SIZES[sizeName];
-    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     await page.setViewportSize(viewport);
+    // After the resize, because a change of insets is what makes a map refit its track.
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });
       await saveScreenshot(page, `${name}.${sizeName}.${colorScheme}`);

@@ -69,7 +69,9 @@ function useAreaNameSuggestion(visibleStart: Coordinate | null) {
 /** The public-ends question, a preview of its result, and the area name. */
 export function PublishFields({ walk }: { walk: WalkTrack }): ReactElement {
   const { control } = useFormContext<RouteFormValues>();
-  const { isStartPublic, isEndPublic, buggyFriendly, stepFree } = useWatch({ control });
+  const { isStartPublic, isEndPublic, buggyFriendly, stepFree, isAreaNameRequired } = useWatch({
+    control,
+  });
   const { polyline, segmentStarts, uncroppedStart, uncroppedEnd } = walk;
   const source = useDebouncedValue(
     useStableValue({ polyline, segmentStarts, uncroppedStart, uncroppedEnd }),
@@ -93,7 +95,7 @@ export function PublishFields({ walk }: { walk: WalkTrack }): ReactElement {
         control={control}
         name="areaName"
         label="Area"
-        placeholder="The nearest town or suburb"
+        placeholder={isAreaNameRequired ? 'Name the town or area' : 'The nearest town or suburb'}
         characterLimit={limits.areaName.maxLength}
         autoCapitalize="words"
         returnKeyType="done"
