@@ -10,8 +10,12 @@ export const SCREEN_METRICS = {
 };
 
 /** Renders the whole app on a fake phone, and returns that phone once the first screen is up. */
-export async function renderApp(api: InMemoryApi, options?: TestDeviceOptions) {
-  const device = createTestDevice(api, options);
+export function renderApp(api: InMemoryApi, options?: TestDeviceOptions) {
+  return renderDevice(createTestDevice(api, options));
+}
+
+/** As renderApp, for a phone whose services the test has prepared. */
+export async function renderDevice(device: ReturnType<typeof createTestDevice>) {
   render(
     <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
       <App services={device.services} />

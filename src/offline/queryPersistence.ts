@@ -62,7 +62,7 @@ export async function restoreQueries(
   const entries = await Promise.all(
     (await listQueryKeys(storage)).map(async key => ({
       key,
-      query: parseStoredJson(await storage.getItem(key), storedQuerySchema),
+      query: parseStoredJson(await storage.getItem(key).catch(() => null), storedQuerySchema),
     })),
   );
   entries.sort(

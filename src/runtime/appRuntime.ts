@@ -11,7 +11,7 @@ import { createUserScope, type UserScope } from './userScope';
 export interface ScopeState {
   /** Null while signed out. */
   scope: UserScope | null;
-  /** Why the signed-in user's local data could not be opened. */
+  /** Why the stored session or the user's local data could not be opened. */
   error: unknown;
 }
 
@@ -24,7 +24,7 @@ export interface AppRuntime {
   connectionStore: StoreApi<ConnectionState>;
   preferencesStore: StoreApi<DevicePreferences>;
   incomingLinkStore: StoreApi<IncomingLinkState>;
-  /** Resolves once the scope matches the session. Also retries a scope that failed to open. */
+  /** Resolves once the scope matches the session. Also retries after an error. */
   synchronizeScope(): Promise<void>;
 }
 
@@ -38,7 +38,14 @@ async function createAppRuntime(services: Services): Promise<AppRuntime> {
   const session = createSession(publicApi, services);
   const scopeStore = createStore<ScopeState>(() => ({ scope: null, error: null }));
 
+  let isSessionRestored = false;
+
   async function replaceScope() {
+    if (!isSessionRestored) {
+      await session.restore();
+      isSessionRestored = true;
+      session.store.subscribe(synchronizeScope);
+    }
     const user = session.store.getState().credentials?.user;
     const { scope } = scopeStore.getState();
     if (scope && scope.userId === user?.id) {
@@ -63,10 +70,8 @@ async function createAppRuntime(services: Services): Promise<AppRuntime> {
 
   const [preferencesStore] = await Promise.all([
     loadDevicePreferences(services.storage),
-    session.restore(),
+    synchronizeScope(),
   ]);
-  session.store.subscribe(synchronizeScope);
-  await synchronizeScope();
 
   return {
     publicApi,

@@ -24,8 +24,8 @@ export async function loadOnboardingStore(
     initialState: { isLocationPromptAnswered: false, isRecordingPromptAnswered: false },
   });
   if (!store.getState().isLocationPromptAnswered) {
-    const { status } = await permissions.checkLocation();
-    store.setState({ isLocationPromptAnswered: status === 'granted' });
+    const permission = await permissions.checkLocation().catch(() => null);
+    store.setState({ isLocationPromptAnswered: permission?.status === 'granted' });
   }
   return store;
 }
