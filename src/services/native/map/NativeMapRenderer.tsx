@@ -32,16 +32,27 @@ function getProperties(features: Feature[] = []): FeatureProperties[] {
   return features.map(feature => feature.properties ?? {});
 }
 
+interface OverlaySourceProps {
+  overlay: MapOverlay;
+  /** The top layer of the overlay beneath. */
+  previousLayerId: string | undefined;
+}
+
 // GeoJSONSource serialises its data on every render, so an unchanged overlay must not render.
-const OverlaySource = memo(({ overlay }: { overlay: MapOverlay }) => {
+const OverlaySource = memo(({ overlay, previousLayerId }: OverlaySourceProps) => {
   return (
     <GeoJSONSource
       id={overlay.id}
       data={overlay.data}
       {...(overlay.isClustered && CLUSTER_OPTIONS)}
     >
-      {overlay.layers.map(layer => (
-        <Layer key={layer.id} {...layer} />
+      {overlay.layers.map((layer, index) => (
+        // After a style change, Android adds the sources again in hash order.
+        <Layer
+          key={layer.id}
+          {...layer}
+          afterId={overlay.layers[index - 1]?.id ?? previousLayerId}
+        />
       ))}
     </GeoJSONSource>
   );
@@ -131,8 +142,12 @@ export function NativeMapRenderer(props: MapRendererProps): ReactElement {
         minZoom={minZoom}
         maxZoom={maxZoom}
       />
-      {overlays.map(overlay => (
-        <OverlaySource key={overlay.id} overlay={overlay} />
+      {overlays.map((overlay, index) => (
+        <OverlaySource
+          key={overlay.id}
+          overlay={overlay}
+          previousLayerId={overlays[index - 1]?.layers.at(-1)?.id}
+        />
       ))}
     </Map>
   );

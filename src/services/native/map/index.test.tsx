@@ -1,5 +1,6 @@
 import {
   GeoJSONSource,
+  Layer,
   Map,
   mockCamera,
   mockMap,
@@ -24,7 +25,7 @@ jest.mock('@maplibre/maplibre-react-native', () => {
     mockMap: map,
     Camera: createComponent(camera),
     Map: createComponent(map),
-    GeoJSONSource: jest.fn(() => null),
+    GeoJSONSource: jest.fn(({ children }) => children),
     Layer: () => null,
     OfflineManager: { getPacks: jest.fn(), createPack: jest.fn(), deletePack: jest.fn() },
     StaticMapImageManager: { createImage: jest.fn() },
@@ -119,6 +120,19 @@ test('queries a box around a pressed coordinate', async () => {
     ],
     { layers: ['pins-disc'] },
   );
+});
+
+test('stacks each layer on the previous one, across overlays', () => {
+  const props = renderMap();
+  const overlays = [
+    { id: 'track', layers: [{ id: 'casing' }, { id: 'line' }] },
+    { id: 'position', layers: [{ id: 'dot' }] },
+  ];
+
+  screen.rerender(<nativeMapService.Renderer {...props} overlays={overlays} />);
+
+  const afterIds = screen.UNSAFE_getAllByType(Layer).map(layer => layer.props.afterId);
+  expect(afterIds).toEqual([undefined, 'casing', 'line']);
 });
 
 test('does not serialise an unchanged overlay again', () => {
