@@ -59,11 +59,24 @@ module.exports = [
       'no-restricted-globals': [
         'error',
         ...['window', 'document', 'localStorage', 'TextDecoder', 'crypto', 'Buffer'],
+        ...['structuredClone', 'DOMException', 'DOMParser', 'ReadableStream'],
+      ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXOpeningElement[name.name="Slider"] > JSXAttribute[name.name="aria-label"]',
+          message: 'Only core components translate aria-label. Use accessibilityLabel.',
+        },
       ],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: 'Hermes lacks toSorted. Use [...array].sort().' },
         { object: 'Object', property: 'groupBy', message: 'Hermes lacks Object.groupBy.' },
+        ...['Segmenter', 'RelativeTimeFormat', 'ListFormat', 'PluralRules', 'DisplayNames'].map(
+          property => ({ object: 'Intl', property, message: `Hermes lacks Intl.${property}.` }),
+        ),
+        { object: 'AbortSignal', message: "React Native's AbortSignal has no static methods." },
+        { property: 'throwIfAborted', message: "React Native's AbortSignal has only aborted." },
         { object: 'Alert', property: 'alert', message: 'Use useConfirmation or useToast.' },
       ],
     },
