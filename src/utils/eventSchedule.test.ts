@@ -1,4 +1,10 @@
-import { formatEndTime, formatPeriod, getEventPhase, isEventListed } from './eventSchedule';
+import {
+  formatEndTime,
+  formatForeignStart,
+  formatPeriod,
+  getEventPhase,
+  isEventListed,
+} from './eventSchedule';
 
 const MONDAY_NOON_MS = new Date(2027, 0, 11, 12).getTime();
 
@@ -33,4 +39,8 @@ it.each([
 
 it('says when an event ends after midnight', () => {
   expect(formatEndTime(buildEvent(23))).toBe('01:00 the next day');
+});
+
+it('omits the foreign start when the phone does not know the time zone', () => {
+  expect(formatForeignStart(buildEvent(10).startsAt, 'Europe/Unlisted')).toBeNull();
 });

@@ -83,8 +83,13 @@ export function formatForeignStart(startsAt: string, timeZone: string): string |
       minute: '2-digit',
       ...options,
     });
-  const foreignStart = formatStart({ timeZone });
-  return foreignStart === formatStart() ? null : foreignStart;
+  try {
+    const foreignStart = formatStart({ timeZone });
+    return foreignStart === formatStart() ? null : foreignStart;
+  } catch {
+    // Hermes throws a RangeError for a timeZone that the phone's own database does not list.
+    return null;
+  }
 }
 
 /** Takes only the picked date or time, so a new date keeps its clock time across a clock change. */

@@ -34,7 +34,10 @@ export function Photo({
         fallback
       ) : (
         <Image
+          // iOS keeps showing the previous source until the next one has loaded.
+          key={uri}
           source={{ uri }}
+          accessible={label !== undefined}
           aria-label={label}
           resizeMode={resizeMode}
           onError={() => setFailedUri(uri)}

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAvoidingView, View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
+import { KeyboardAwareScrollView } from './KeyboardAwareScrollView';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends Partial<ScreenHeaderProps> {
@@ -41,14 +42,13 @@ export function ScrollScreen({
   const paddingBottom = spacing.xl + (screenProps.footer ? 0 : bottomInset);
   return (
     <Screen {...screenProps}>
-      <ScrollView
+      <KeyboardAwareScrollView
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.scrollContent, { paddingBottom }]}
         {...scrollProps}
       >
         {children}
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </Screen>
   );
 }

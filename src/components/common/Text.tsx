@@ -28,6 +28,8 @@ export function Text({
   return (
     <NativeText
       maxFontSizeMultiplier={maxScale}
+      // Unlike View, Text ignores aria-live.
+      accessibilityLiveRegion={props['aria-live'] === 'polite' ? 'polite' : undefined}
       style={[typeStyle, { color: colors[color] }, isCentered && centeredStyle, style]}
       {...props}
     />

@@ -66,7 +66,7 @@ function DistanceSlider(props: DistanceSliderProps): ReactElement {
         {props.label}
       </Text>
       <Slider
-        aria-label={props.accessibleName}
+        accessibilityLabel={props.accessibleName}
         aria-valuetext={props.valueText}
         minimumValue={0}
         maximumValue={max}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useUnits, useUserScope } from '../../context/UserScopeContext';
 import { countActiveFilters, hasDistanceFilter } from '../../runtime/routeFilters';
@@ -30,10 +30,7 @@ export function FilterChips(): ReactElement {
   const activeCount = countActiveFilters(filters);
   const { facilities } = filters;
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetMounted(true);
-  }
+  const openSheet = () => setIsSheetMounted(true);
 
   const sheetChips = [
     [

@@ -40,7 +40,7 @@ function CropHandle({ name, points, index, minIndex, maxIndex, onChange }: CropH
           onPress={() => moveTo(index - stepCount)}
         />
         <Slider
-          aria-label={`Walk ${name}`}
+          accessibilityLabel={`Walk ${name}`}
           aria-valuetext={time}
           minimumValue={0}
           maximumValue={points.length - 1}

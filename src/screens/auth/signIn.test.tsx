@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
 import { fillField, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
@@ -75,6 +76,14 @@ describe('sign-in', () => {
     await submitSignIn();
     await pressButton('Retry');
     expect(await screen.findByText('Find walks near you')).toBeVisible();
+  });
+
+  it('announces a field’s error to a screen reader', async () => {
+    await openSignedOutScreen('Sign in');
+    await pressButton('Sign in');
+    const message = 'Enter your password.';
+    await screen.findByText(message);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(message);
   });
 
   it('offers a new password after a forgotten-password code', async () => {

@@ -12,6 +12,7 @@ import { useDiscoverSearch } from '../../components/discover/useDiscoverSearch';
 import { OriginButton } from '../../components/places/OriginButton';
 import { PlacePrompt } from '../../components/places/PlacePrompt';
 import { PlaceSuggestions } from '../../components/places/PlaceSuggestions';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSearchOrigin } from '../../hooks/useSearchOrigin';
 import { spacing } from '../../styles/tokens';
 
@@ -22,6 +23,8 @@ export function DiscoverScreen(): ReactElement {
   const [mode, setMode] = useState<'list' | 'map'>('list');
   const [controlsHeight, setControlsHeight] = useState(0);
   const { origin, status } = searchOrigin;
+  const isMapShown = mode === 'map' && origin !== null;
+  useAndroidBack(isMapShown, () => setMode('list'));
 
   if (status === 'needsPlace') {
     return (
@@ -31,7 +34,6 @@ export function DiscoverScreen(): ReactElement {
     );
   }
 
-  const isMapShown = mode === 'map' && origin !== null;
   return (
     <Screen title={isMapShown ? undefined : 'Discover'} kind="tab" accessory={<OriginButton />}>
       {isMapShown && (

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { SAMPLE_POSITION } from '../../../dev/fakes/deviceSettings';
 import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
 import { buildRoute } from '../../../dev/inMemoryApi/routes';
@@ -199,6 +200,17 @@ describe('map', () => {
     await act(() => device.map.latestProps.onPress(center));
     expect(await screen.findByText('Far meadow')).toBeOnTheScreen();
     expect(screen.queryByText(route.name)).not.toBeOnTheScreen();
+  });
+
+  it('returns to the list on Android’s back gesture', async () => {
+    await renderWithRoute();
+    const platform = jest.replaceProperty(Platform, 'OS', 'android');
+    const addListener = jest.spyOn(BackHandler, 'addEventListener');
+    await pressButton('Map');
+    const [, handleBack] = addListener.mock.lastCall;
+    platform.restore();
+    act(() => void handleBack());
+    expect(screen.getByTestId('route-list-item')).toBeOnTheScreen();
   });
 
   it('moves the origin with Search this area', async () => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { Text } from '../Text';
 
 interface FieldMessageProps {
@@ -8,9 +9,10 @@ interface FieldMessageProps {
 
 /** A field's error, or else its hint. */
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text variant="small" color="danger" role="alert" aria-live="polite">
+      <Text variant="small" color="danger" role="alert">
         {error}
       </Text>
     );

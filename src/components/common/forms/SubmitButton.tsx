@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { getErrorMessage, isNetworkError } from '../../../api/errors';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { Submission } from '../../../hooks/useValidatedForm';
 import { Banner } from '../Banner';
 import { Button, type ButtonProps } from '../Button';
@@ -12,12 +13,14 @@ interface SubmitButtonProps extends Omit<ButtonProps, 'onPress' | 'isBusy'> {
 export function SubmitButton({ submission, ...buttonProps }: SubmitButtonProps): ReactElement {
   const { error, isSubmitting, submitForm } = submission;
   const isRetryable = isNetworkError(error);
+  const errorMessage = error === null ? undefined : getErrorMessage(error);
+  useAnnouncement(errorMessage);
   return (
     <>
-      {error !== null && (
+      {errorMessage !== undefined && (
         <Banner
           tone={isRetryable ? 'warning' : 'danger'}
-          message={getErrorMessage(error)}
+          message={errorMessage}
           action={isRetryable ? { label: 'Retry', onPress: submitForm } : undefined}
         />
       )}

@@ -1,5 +1,6 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
+import { FocusedFieldContext } from '../../../context/FocusedFieldContext';
 import { getInputStyle } from '../../../styles/surfaces';
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { spacing, typography } from '../../../styles/tokens';
@@ -31,6 +32,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
+  const setFocusedField = useContext(FocusedFieldContext);
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const characterCount = countCharacters(inputProps.value);
@@ -51,12 +53,18 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textMuted}
           keyboardAppearance={colorScheme}
+          // The default blurs first, which closes and reopens the keyboard.
+          submitBehavior={inputProps.returnKeyType === 'next' ? 'submit' : undefined}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && { autoCapitalize: 'none', autoCorrect: false })}
           {...inputProps}
-          onFocus={() => setIsFocused(true)}
+          onFocus={event => {
+            setIsFocused(true);
+            setFocusedField(event.currentTarget);
+          }}
           onBlur={event => {
             setIsFocused(false);
+            setFocusedField(null);
             onBlur?.(event);
           }}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
@@ -88,5 +96,6 @@ const useStyles = createStylesHook(colors => ({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
-  multilineInput: { minHeight: 104, textAlignVertical: 'top' },
+  // A phone grows the field with its text, which must still fit above the keyboard.
+  multilineInput: { minHeight: 104, maxHeight: 156, textAlignVertical: 'top' },
 }));

@@ -1,5 +1,5 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { createStylesHook, useTheme } from '../../../styles/theme';
@@ -27,6 +27,8 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
 
   useEffect(() => {
     if (isOpen) {
+      // The library avoids only a keyboard that opens after it has mounted.
+      Keyboard.dismiss();
       isShownRef.current = true;
       sheetRef.current?.show();
     } else if (isShownRef.current) {
