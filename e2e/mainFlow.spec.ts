@@ -6,7 +6,7 @@ import { finishWalk } from './support/recording';
 import { chooseRating, openRoute } from './support/routes';
 import { chooseAttributes, saveWalkAs, toggleSwitch } from './support/walks';
 
-const ROUTE_NAME = 'Park to Esplanade';
+const ROUTE_NAME = 'Round the park';
 const fixes = createSampleWalk();
 
 async function signUp(openPhone, displayName) {

@@ -13,7 +13,7 @@ function createLeg(from: Coordinate, to: Coordinate): TrackLeg {
   return { seconds, speedMPerS: distanceM / seconds, headingDegrees };
 }
 
-/** The preview's built-in track: 2.6 km along the sample region's paths, with GPS noise. */
+/** The preview's built-in track: a 1.5 km loop of Kaisaniemi Park's paths, with GPS noise. */
 export function createSampleWalk(): LocationFix[] {
   const points = decodeTrack(sampleWalk).flat();
   const legs = points.slice(1).map((point, index) => createLeg(points[index] ?? point, point));
