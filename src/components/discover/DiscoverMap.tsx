@@ -9,6 +9,7 @@ import { spacing, touchTarget } from '../../styles/tokens';
 import type { Coordinate } from '../../utils/geometry';
 import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { FadeIn } from '../common/FadeIn';
 import { IconButton } from '../common/IconButton';
 import { Column } from '../common/Stack';
 import { PinMap } from '../map/PinMap';
@@ -67,7 +68,9 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
           />
         )}
         {map.movedCenter && (
-          <SearchAreaButton center={map.movedCenter} onChoose={searchOrigin.choosePlace} />
+          <FadeIn style={styles.searchArea}>
+            <SearchAreaButton center={map.movedCenter} onChoose={searchOrigin.choosePlace} />
+          </FadeIn>
         )}
       </Column>
       <Column gap="md" style={[styles.overlay, styles.bottomOverlay]}>
@@ -82,7 +85,11 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
             style={styles.locateButton}
           />
         </View>
-        {selectedId && <SelectedRouteTile query={selection} />}
+        {selectedId && (
+          <FadeIn>
+            <SelectedRouteTile query={selection} />
+          </FadeIn>
+        )}
       </Column>
     </View>
   );
@@ -113,5 +120,6 @@ const useStyles = createStylesHook(colors => ({
   bottomOverlay: { bottom: spacing.xl },
   controls: { minHeight: touchTarget.standard, pointerEvents: 'box-none' },
   locateButton: { position: 'absolute', right: 0, bottom: 0 },
-  searchAreaButton: { ...getFloatingStyle(colors), alignSelf: 'center' },
+  searchArea: { alignSelf: 'center' },
+  searchAreaButton: getFloatingStyle(colors),
 }));

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { NO_ROUTE_FILTERS, type RouteFilters } from '../../runtime/routeFilters';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { MultipleChoiceChips } from '../common/ChipGroup';
 import { Sheet } from '../common/overlays/Sheet';
@@ -103,7 +104,7 @@ function FilterGroup({ title, children }: { title: string; children: ReactNode }
 }
 
 const styles = StyleSheet.create({
-  footer: { paddingTop: 8 },
+  footer: { paddingTop: spacing.sm },
   reset: { flex: 2 },
   apply: { flex: 3 },
 });

@@ -1,5 +1,4 @@
 import { useMemo, useState } from 'react';
-import { limits } from '../../api/generated/limits';
 import type { RouteSummary } from '../../api/routes';
 import { useRoutePinsQuery } from '../../api/routeSearch';
 import type { Schemas } from '../../api/types';
@@ -11,7 +10,8 @@ import { getRouteStart } from '../../utils/routes';
 import type { MapPin } from '../map/PinMap';
 import type { DiscoverSearch } from './useDiscoverSearch';
 
-const FRAME_MARGIN_M = 100;
+const FRAMED_ROUTE_COUNT = 6;
+const FRAME_MARGIN_M = 40;
 const EMPTY_FRAME_ZOOM = 12;
 
 export interface DiscoverMapState {
@@ -24,7 +24,7 @@ export interface DiscoverMapState {
 }
 
 function frameNearestRoutes(origin: Coordinate, routes: RouteSummary[]): CameraTarget {
-  const starts = routes.slice(0, limits.pageSize.default).map(getRouteStart);
+  const starts = routes.slice(0, FRAMED_ROUTE_COUNT).map(getRouteStart);
   const bounds = starts.length > 0 && getTrackBounds([[origin, ...starts]]);
   return bounds
     ? { bounds: expandBounds(bounds, FRAME_MARGIN_M) }

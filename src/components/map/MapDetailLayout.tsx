@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { MapPadding } from '../../services/map';
 import { createStylesHook } from '../../styles/theme';
 import { radius, spacing, touchTarget } from '../../styles/tokens';
+import { FadeIn } from '../common/FadeIn';
 import { IconButton } from '../common/IconButton';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -47,9 +48,11 @@ export function MapDetailLayout({
         />
         <Column isFlexible style={styles.title}>
           {isMapCovered && (
-            <Text variant="subheading" numberOfLines={1}>
-              {title}
-            </Text>
+            <FadeIn>
+              <Text variant="subheading" numberOfLines={1}>
+                {title}
+              </Text>
+            </FadeIn>
           )}
         </Column>
         {renderActions(buttonVariant)}

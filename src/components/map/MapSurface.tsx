@@ -57,17 +57,21 @@ export function MapSurface(props: MapSurfaceProps): ReactElement {
     padding: cameraPadding,
   }));
   const [isLoaded, setIsLoaded] = useState(false);
-  // A change of padding alone must not undo the user's own panning.
+  const [height, setHeight] = useState(0);
+  // A change of padding or height alone must not undo the user's own panning.
   const pannedTargetRef = useRef<CameraTarget | null>(null);
   const { top, right, bottom, left } = cameraPadding;
   useEffect(() => {
     if (isLoaded && target && target !== pannedTargetRef.current) {
       rendererRef.current?.moveCamera({ ...target, padding: { top, right, bottom, left } });
     }
-  }, [isLoaded, target, rendererRef, top, right, bottom, left]);
+  }, [isLoaded, target, rendererRef, top, right, bottom, left, height]);
 
   return (
-    <View style={[styles.container, style]}>
+    <View
+      style={[styles.container, style]}
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+    >
       <View
         accessible
         role="img"

@@ -39,7 +39,7 @@ export function WalkControls(): ReactElement {
         </Text>
         <Button
           label="Discard"
-          icon="delete-outline"
+          icon="trash-can-outline"
           variant="secondary"
           size="large"
           onPress={recorder.clear}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { RouteSummary } from '../../api/routes';
 import { useUnits } from '../../context/UserScopeContext';
 import { getPanelStyle } from '../../styles/surfaces';
@@ -24,6 +24,8 @@ import { FACILITY_OPTIONS, listTerrainLabels, selectOptions } from './routeOptio
 
 const THUMBNAIL_HEIGHT = 168;
 const THUMBNAIL_PADDING = { top: 24 };
+/** Larger badges would cover the track, so they move beneath the text. */
+const MAX_OVERLAY_FONT_SCALE = 1.3;
 
 interface RouteListItemProps {
   route: RouteSummary;
@@ -34,13 +36,14 @@ export function RouteListItem({ route, origin }: RouteListItemProps): ReactEleme
   const styles = useStyles();
   const navigation = useNavigation();
   const units = useUnits();
+  const isOverlaid = useWindowDimensions().fontScale <= MAX_OVERLAY_FONT_SCALE;
   const details = [formatEstimatedTime(route.distanceM), ...listTerrainLabels(route)];
   return (
     <View testID="route-list-item" style={styles.item}>
       <Touchable onPress={() => navigation.navigate('Route', { routeId: route.id })}>
         <TrackThumbnail
           track={route.outline}
-          padding={THUMBNAIL_PADDING}
+          padding={isOverlaid ? THUMBNAIL_PADDING : undefined}
           style={styles.thumbnail}
         />
         <Column gap="xs" style={styles.body}>
@@ -63,7 +66,7 @@ export function RouteListItem({ route, origin }: RouteListItemProps): ReactEleme
           </Row>
         </Column>
         {/* Last in the tree, so that a screen reader starts with the name. */}
-        <Row gap="xs" isWrapping style={styles.badges}>
+        <Row gap="xs" isWrapping style={isOverlaid ? styles.overlaidBadges : styles.badges}>
           <AccessBadges route={route} tone="solid" />
           <ConflictBadge route={route} />
         </Row>
@@ -108,7 +111,8 @@ const useStyles = createStylesHook(colors => ({
   detailRow: { justifyContent: 'space-between', rowGap: spacing.xs },
   flexibleText: { flex: 1 },
   shrinkingText: { flexShrink: 1 },
-  badges: {
+  badges: { paddingHorizontal: 14, paddingBottom: spacing.md },
+  overlaidBadges: {
     position: 'absolute',
     top: 10,
     left: 10,

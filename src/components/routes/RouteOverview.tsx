@@ -20,7 +20,13 @@ import { listTerrainLabels } from './routeOptions';
 export function RouteOverview({ route }: { route: Route | RouteSummary }): ReactElement {
   const units = useUnits();
   const origin = useKnownOrigin();
-  const elevationGainM = 'elevationGainM' in route ? route.elevationGainM : null;
+  const statistics = [
+    { label: 'Distance', value: formatDistance(route.distanceM, units) },
+    { label: 'At buggy pace', value: formatEstimatedTime(route.distanceM) },
+  ];
+  if ('elevationGainM' in route && route.elevationGainM !== null) {
+    statistics.push({ label: 'Climb', value: formatElevation(route.elevationGainM, units) });
+  }
   return (
     <Column gap="lg">
       <Column gap="xs">
@@ -42,16 +48,7 @@ export function RouteOverview({ route }: { route: Route | RouteSummary }): React
           <Badge key={label} label={label} />
         ))}
       </Row>
-      <StatisticsRow
-        statistics={[
-          { label: 'Distance', value: formatDistance(route.distanceM, units) },
-          { label: 'At buggy pace', value: formatEstimatedTime(route.distanceM) },
-          {
-            label: 'Climb',
-            value: elevationGainM === null ? '–' : formatElevation(elevationGainM, units),
-          },
-        ]}
-      />
+      <StatisticsRow statistics={statistics} />
     </Column>
   );
 }

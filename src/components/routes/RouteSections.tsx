@@ -68,7 +68,7 @@ function RouteLinks({ route }: { route: Route }): ReactElement {
     try {
       await links.openDirections(getRouteStart(route), route.name);
     } catch {
-      showToast('No maps app could be opened on this phone.');
+      showToast('We couldn’t find a maps app on this phone.');
     }
   }
 

@@ -37,15 +37,15 @@ export const REVIEW_TAG_OPTIONS: Required<ChoiceOption<Schemas['ReviewTag']>>[] 
 /** The options with these values, in the options' order. */
 export function selectOptions<Option extends { value: string }>(
   options: Option[],
-  values: readonly Option['value'][],
+  values: readonly (Option['value'] | null)[],
 ): Option[] {
   return options.filter(option => values.includes(option.value));
 }
 
 /** For example ["Easy", "Paved"]. */
 export function listTerrainLabels(route: {
-  difficulty: Schemas['Difficulty'];
-  surface: Schemas['Surface'];
+  difficulty: Schemas['Difficulty'] | null;
+  surface: Schemas['Surface'] | null;
 }): string[] {
   return [
     ...selectOptions(DIFFICULTY_OPTIONS, [route.difficulty]),

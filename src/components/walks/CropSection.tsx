@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { CroppedWalk } from '../../hooks/walks/useCroppedWalk';
 import type { Track } from '../../utils/geometry';
 import { Button } from '../common/Button';
+import { FadeIn } from '../common/FadeIn';
 import { Column } from '../common/Stack';
 import { CropControls } from './CropControls';
 import { WalkMapPanel } from './WalkMapPanel';
@@ -25,7 +26,11 @@ export function CropSection({ recordedTrack, crop }: CropSectionProps): ReactEle
     <Column gap="md">
       <WalkMapPanel track={crop.segments} guideTrack={recordedTrack} />
       <WalkStatisticsRow walk={crop.track} />
-      {isCropping && <CropControls {...crop} />}
+      {isCropping && (
+        <FadeIn>
+          <CropControls {...crop} />
+        </FadeIn>
+      )}
       <Button
         label={isCropping ? 'Undo crop' : 'Crop the start or end'}
         icon={isCropping ? 'undo' : 'content-cut'}

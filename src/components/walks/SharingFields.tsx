@@ -3,6 +3,7 @@ import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { limits } from '../../api/generated/limits';
 import { useUnits } from '../../context/UserScopeContext';
 import type { WalkTrack } from '../../utils/walkContent';
+import { FadeIn } from '../common/FadeIn';
 import { FormTextField } from '../common/forms/FormTextField';
 import { Panel } from '../common/Panel';
 import { Section } from '../common/Section';
@@ -43,7 +44,11 @@ export function SharingFields({ walk }: { walk: WalkTrack }): ReactElement {
           onChange={publishing.onChange}
           isDisabled={!canPublish}
         />
-        {publishing.value && canPublish && <PublishFields walk={walk} />}
+        {publishing.value && canPublish && (
+          <FadeIn>
+            <PublishFields walk={walk} />
+          </FadeIn>
+        )}
       </Panel>
       <Panel>
         <SwitchRow

@@ -5,7 +5,6 @@ import { getPanelStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
 import { formatDistance, formatDuration, formatPace } from '../../utils/formatMeasurements';
-import { Badge } from '../common/Badge';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -13,6 +12,7 @@ import { Touchable } from '../common/Touchable';
 import { TrackThumbnail } from '../map/TrackThumbnail';
 import { UploadBadge } from '../uploads/UploadBadge';
 import { formatWalkDate } from './describeWalk';
+import { SharingBadges } from './SharingBadges';
 
 const THUMBNAIL_SIZE = 88;
 
@@ -40,8 +40,7 @@ export function WalkRow({ walk, onPress }: { walk: ListedWalk; onPress(): void }
         {(upload || isPosted || isPublished) && (
           <Row isWrapping gap="xs">
             {upload && <UploadBadge upload={upload} />}
-            {isPublished && <Badge icon="map-marker-path" label="Route" />}
-            {isPosted && <Badge icon="image-multiple-outline" label="Posted" />}
+            <SharingBadges isPublished={isPublished} isPosted={isPosted} />
           </Row>
         )}
       </Column>

@@ -12,12 +12,14 @@ import { StatisticsRow } from '../common/StatisticsRow';
 export function WalkStatisticsRow({ walk }: { walk: WalkStatistics }): ReactElement {
   const units = useUnits();
   const { distanceM, movingSeconds, elevationGainM } = walk;
-  const statistics = [
-    { label: 'Distance', value: formatDistance(distanceM, units, 2) },
-    // An imported route has no times.
-    { label: 'Duration', value: movingSeconds > 0 ? formatClockDuration(movingSeconds) : '–' },
-    { label: `min/${units}`, value: formatPace(movingSeconds, distanceM, units) },
-  ];
+  const statistics = [{ label: 'Distance', value: formatDistance(distanceM, units, 2) }];
+  // An imported file can lack timestamps or altitudes.
+  if (movingSeconds > 0) {
+    statistics.push(
+      { label: 'Duration', value: formatClockDuration(movingSeconds) },
+      { label: `min/${units}`, value: formatPace(movingSeconds, distanceM, units) },
+    );
+  }
   if (elevationGainM !== null) {
     statistics.push({ label: 'Climb', value: formatElevation(elevationGainM, units) });
   }

@@ -49,7 +49,7 @@ export function useWalkMenu(walk: OwnWalk): () => void {
     await uploadQueue.discard(content.id);
     navigation.goBack();
     uncacheDeletedWalk(queryClient, content.id);
-    showToast('Walk deleted');
+    showToast('Walk deleted.');
   }
 
   const items: MenuItem[] = [
@@ -61,7 +61,7 @@ export function useWalkMenu(walk: OwnWalk): () => void {
     {
       label: 'Export GPX',
       description: 'Your whole track, including where it starts and ends',
-      icon: 'export-variant',
+      icon: 'file-export-outline',
       onPress: () => exportGpx(content.title, decodeWalkPoints(content)),
     },
   ];

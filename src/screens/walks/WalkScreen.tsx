@@ -5,7 +5,7 @@ import { IconButton } from '../../components/common/IconButton';
 import { PhotoStrip } from '../../components/common/PhotoStrip';
 import { Screen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
-import { Column } from '../../components/common/Stack';
+import { Column, Row } from '../../components/common/Stack';
 import { Text } from '../../components/common/Text';
 import { MapDetailLayout } from '../../components/map/MapDetailLayout';
 import { TrackMap } from '../../components/map/TrackMap';
@@ -14,7 +14,7 @@ import { formatWalkDate } from '../../components/walks/describeWalk';
 import { OthersViewSection } from '../../components/walks/OthersViewSection';
 import { RouteUploadPanel } from '../../components/walks/RouteUploadPanel';
 import { useWalkMenu } from '../../components/walks/useWalkMenu';
-import { WalkBadges } from '../../components/walks/WalkBadges';
+import { WalkAttributeBadges, WalkStatusBadges } from '../../components/walks/WalkBadges';
 import { WalkFooter } from '../../components/walks/WalkFooter';
 import { WalkStatisticsRow } from '../../components/walks/WalkStatisticsRow';
 import { WalkView } from '../../components/walks/WalkView';
@@ -67,11 +67,14 @@ function WalkDetail({ walk }: { walk: OwnWalk }): ReactElement {
             <Text variant="heading" role="heading">
               {content.title}
             </Text>
-            <Text variant="small" color="textMuted">
-              {formatWalkDate(content.startedAt)}
-            </Text>
+            <Row isWrapping>
+              <Text variant="small" color="textMuted">
+                {formatWalkDate(content.startedAt)}
+              </Text>
+              <WalkStatusBadges walk={walk} />
+            </Row>
           </Column>
-          <WalkBadges walk={walk} />
+          <WalkAttributeBadges walk={walk} />
           <WalkStatisticsRow walk={content} />
         </Column>
         {routeUpload && <RouteUploadPanel upload={routeUpload} />}
