@@ -1,6 +1,7 @@
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { findSampleRoute } from '../support/sampleRoutes';
+import { scrollToText } from '../support/scroll';
 
 for (const [name, searchText] of [
   ['obstacles', 'park steps'],
@@ -14,7 +15,7 @@ for (const [name, searchText] of [
     await expect(phone.getText('Buggy check')).toBeVisible();
     await captureScreen(phone, `buggy-check-${name}-markers`);
 
-    await phone.getText('Surface').evaluate(title => title.scrollIntoView({ block: 'center' }));
+    await scrollToText(phone, 'Surface');
     await captureScreen(phone, `buggy-check-${name}`);
   });
 }

@@ -1,22 +1,8 @@
+import { captureLoadingAndError } from '../support/captureLoadingAndError';
 import { captureScreen } from '../support/captureScreen';
-import { expect, test } from '../support/fixtures';
-import { chooseRating, getRouteItem, openRoute, publishRoute, toggleChip } from '../support/routes';
-
-async function openSeededPhone(backend, openPhone) {
-  await backend.seed();
-  const phone = await openPhone({
-    account: await backend.logIn('maya@pramble.test', 'pramble-test'),
-  });
-  await expect(phone.page.getByTestId('basemap-snapshot').nth(1)).toBeVisible({ timeout: 60_000 });
-  return phone;
-}
-
-function scrollTo(phone, text) {
-  return phone
-    .getText(text)
-    .first()
-    .evaluate(element => element.scrollIntoView({ block: 'center' }));
-}
+import { test } from '../support/fixtures';
+import { toggleChip } from '../support/routes';
+import { openSeededPhone } from '../support/sampleRoutes';
 
 async function pressFirstPin({ page }) {
   const map = page.getByTestId('map');
@@ -53,68 +39,31 @@ test('Discover', async ({ backend, openPhone }) => {
   await phone.getButton(/Buggy-friendly/).waitFor();
   await captureScreen(phone, 'discover-map-selected');
 
+  await page.getByTestId('map').dragTo(page.getByTestId('map'), {
+    sourcePosition: { x: 30, y: 400 },
+    targetPosition: { x: 30, y: 250 },
+  });
+  await phone.getButton('Search this area').waitFor();
+  await captureScreen(phone, 'discover-map-moved');
+
   await phone.openTab('Profile');
   await phone.pressButton(/Favourites/);
   await captureScreen(phone, 'favourites');
 });
 
-test('Route detail', async ({ backend, openPhone }) => {
-  const phone = await openSeededPhone(backend, openPhone);
-  await openRoute(phone, 'Kaisaniemi Park loop');
-  await captureScreen(phone, 'route');
-  await scrollTo(phone, 'Reviews');
-  await captureScreen(phone, 'route-reviews');
-
-  await phone.pressButton('Write review');
-  await chooseRating(phone, '4 stars');
-  await toggleChip(phone, 'Benches');
-  await phone.fillField('Your review', 'Flat all the way round, and the ducks were a hit.');
-  await captureScreen(phone, 'write-review');
-
-  await phone.updateSettings({ isOnline: false });
-  await phone.pressButton('Post review');
-  await scrollTo(phone, 'waiting to upload');
-  await captureScreen(phone, 'route-review-queued');
-
-  await phone.updateSettings({ isOnline: true });
-  await phone.pressButton('See all reviews');
-  await captureScreen(phone, 'route-all-reviews');
-  await phone.pressButton('Back');
-  await phone.pressButton('Open full-screen map');
-  await captureScreen(phone, 'route-map');
-});
-
-test('Discover and route states', async ({ backend, openPhone }) => {
-  const account = await backend.createAccount('Sam');
-  const phone = await openPhone({ account });
+test('Discover and Favourites without routes', async ({ backend, openPhone }) => {
+  const phone = await openPhone({ account: await backend.createAccount('Sam') });
   await phone.getButton('Record a walk').waitFor();
   await captureScreen(phone, 'discover-empty');
 
-  const name = 'The very long way round the reservoir and back past the mill';
-  const route = await publishRoute(account, {
-    name,
-    areaName: 'Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch',
-    start: { lat: 60.35, lng: 24.9 },
-    distanceM: 12_400,
-    difficulty: 'moderate',
-    isEndPublic: false,
-  });
-  await account.api.patch('/me', { body: { units: 'mi' } });
-  await phone.forceQuitAndRelaunch();
-  await getRouteItem(phone, name).waitFor();
-  await phone.updateSettings({ isOnline: false });
-  await captureScreen(phone, 'discover-expanded-offline');
+  await captureLoadingAndError(phone, 'discover', /^\/routes$/, () =>
+    toggleChip(phone, 'Step-free'),
+  );
+  await phone.getButton('Clear filters').waitFor();
+  await captureScreen(phone, 'discover-no-match');
 
-  await phone.updateSettings({ isOnline: true });
-  await openRoute(phone, name);
-  await captureScreen(phone, 'route-long-text');
-  await phone.pressButton('Route options');
-  await phone.pressButton('Edit route');
-  await captureScreen(phone, 'edit-route');
-
-  await account.api.delete('/routes/{id}', { path: { id: route.id } });
-  await phone.forceQuitAndRelaunch();
   await phone.openTab('Profile');
   await phone.pressButton(/Favourites/);
+  await phone.getText('No favourites yet').waitFor();
   await captureScreen(phone, 'favourites-empty');
 });

@@ -1,4 +1,6 @@
 import { GRANTED_LOCATION } from '../../dev/fakes/deviceSettings';
+import { createSampleWalk } from '../../dev/tracks/sampleWalk';
+import { captureLoadingAndError } from '../support/captureLoadingAndError';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import {
@@ -8,6 +10,7 @@ import {
   walkAlongRoute,
   walkLegs,
 } from '../support/recording';
+import { getRouteItem, publishRoute } from '../support/routes';
 
 test('recording a walk', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
@@ -16,11 +19,7 @@ test('recording a walk', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'record-idle');
 
   await startWalk(phone);
-  await walkLegs(phone, [
-    { seconds: 200, headingDegrees: 95 },
-    { seconds: 130, headingDegrees: 20 },
-    { seconds: 90, headingDegrees: 300 },
-  ]);
+  await phone.replayTrack(createSampleWalk().slice(0, 800));
   await captureScreen(phone, 'record-recording');
 
   await walkLegs(phone, [{ seconds: 150, speedMPerS: 0 }]);
@@ -36,8 +35,10 @@ test('recording a walk', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'record-recovery');
 });
 
-test('recording with problems', async ({ backend, openPhone }) => {
-  const phone = await openPhone({ account: await backend.createAccount('Sam') });
+test('recording with problems, in miles', async ({ backend, openPhone }) => {
+  const account = await backend.createAccount('Sam');
+  const user = await account.api.patch('/me', { body: { units: 'mi' } });
+  const phone = await openPhone({ account: { ...account, user } });
   await phone.openTab('Record');
   await phone.updateSettings({ locationPermission: { ...GRANTED_LOCATION, isPrecise: false } });
   await expect(phone.getText('Precise location is off')).toBeVisible();
@@ -52,7 +53,7 @@ test('recording with problems', async ({ backend, openPhone }) => {
 
   await phone.pressButton('Not now');
   await expect(phone.getButton('Pause')).toBeVisible();
-  await walkLegs(phone, [{ seconds: 30 }]);
+  await phone.replayTrack(createSampleWalk().slice(0, 20));
   await phone.pressButton('Pause');
   await captureScreen(phone, 'record-paused-foreground-only');
 
@@ -71,4 +72,21 @@ test('following a route', async ({ backend, openPhone }) => {
   await startWalk(phone);
   await walkAlongRoute(phone, route, 0, 700);
   await captureScreen(phone, 'record-route');
+
+  await walkLegs(phone, [{ seconds: 90, headingDegrees: 20 }]);
+  await phone.getText('Off route').waitFor();
+  await captureScreen(phone, 'record-off-route');
+});
+
+test('following a route that does not load', async ({ backend, openPhone }) => {
+  const owner = await backend.createAccount('Priya');
+  const { id, name } = await publishRoute(owner);
+  const phone = await openPhone({ account: await backend.createAccount('Sam') });
+  await captureLoadingAndError(phone, 'record-route', /^\/routes\/[\w-]+$/, async () => {
+    await getRouteItem(phone, name).getByText(name).click();
+    await phone.pressButton('Start this route');
+    await owner.api.delete('/routes/{id}', { path: { id } });
+  });
+  await phone.getText(/no longer available/).waitFor();
+  await captureScreen(phone, 'record-route-removed');
 });

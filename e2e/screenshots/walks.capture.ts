@@ -1,9 +1,13 @@
 import { writeFile } from 'node:fs/promises';
+import { SAMPLE_POSITION } from '../../dev/fakes/deviceSettings';
 import { createSampleWalk } from '../../dev/tracks/sampleWalk';
+import { captureLoadingAndError } from '../support/captureLoadingAndError';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/phone';
 import { finishWalk, recordWalk, startWalk } from '../support/recording';
+import { publishRoute } from '../support/routes';
+import { scrollToText } from '../support/scroll';
 import {
   addPhotos,
   chooseAttributes,
@@ -15,10 +19,6 @@ import {
 } from '../support/walks';
 
 const LONGEST_TITLE = 'The very long way round the gardens with both twins asleep!!';
-
-async function scrollToText(phone: Phone, text: string) {
-  await phone.getText(text).evaluate(element => element.scrollIntoView());
-}
 
 async function recordSampleWalk(phone: Phone) {
   await startWalk(phone);
@@ -38,16 +38,16 @@ test('Save walk', async ({ backend, openPhone }) => {
   await addPhotos(phone, SAMPLE_PHOTO_PATHS);
   await toggleSwitch(phone, 'Publish as route');
   await phone.pressButton('Save');
-  await scrollToText(phone, 'Photos');
+  await scrollToText(phone, 'Photos', 'start');
   await captureScreen(phone, 'save-walk-invalid');
 
   await chooseAttributes(phone);
   await toggleSwitch(phone, 'Post to feed');
-  await scrollToText(phone, 'Share it');
+  await scrollToText(phone, 'Share it', 'start');
   await captureScreen(phone, 'save-walk-publish');
 
   await phone.page.getByRole('checkbox', { name: 'Share photo 2' }).click();
-  await scrollToText(phone, 'Photos to share');
+  await scrollToText(phone, 'Photos to share', 'start');
   await captureScreen(phone, 'save-walk-post');
 });
 
@@ -65,7 +65,7 @@ test('Walk detail and its editors', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'walk-map');
 
   await phone.pressButton('Back');
-  await scrollToText(phone, 'What others see');
+  await scrollToText(phone, 'What others see', 'start');
   await captureScreen(phone, 'walk-others-view');
 
   await phone.pressButton('Publish as route');
@@ -95,16 +95,33 @@ test('My walks and upload states', async ({ backend, openPhone }, testInfo) => {
   await toggleSwitch(phone, 'Publish as route');
   await saveWalkAs(phone, 'To nursery');
   await expect(phone.getText('not uploaded')).toBeVisible();
-  await scrollToText(phone, 'What others see');
+  await scrollToText(phone, 'What others see', 'start');
   await captureScreen(phone, 'walk-route-refused');
 
   await phone.pressButton('Back');
   await phone.updateSettings({ isOnline: false });
-  await recordWalk(phone, [{ seconds: 500, headingDegrees: 260 }, { seconds: 400 }]);
+  await phone.updateSettings({ position: SAMPLE_POSITION });
+  await recordSampleWalk(phone);
   await saveWalkAs(phone, LONGEST_TITLE);
   await captureScreen(phone, 'walk-queued');
 
   await phone.pressButton('Back');
   await openMyWalks(phone);
   await captureScreen(phone, 'my-walks-offline');
+});
+
+test('a walk that is deleted on another phone', async ({ backend, openPhone }) => {
+  const account = await backend.createAccount('Maya');
+  await publishRoute(account);
+  const [{ id }] = (await account.api.get('/walks')).items;
+  const phone = await openPhone({ account });
+  await captureLoadingAndError(phone, 'my-walks', /^\/walks$/, () => openMyWalks(phone));
+  await phone.getButton(/Morning walk/).waitFor();
+
+  await account.api.delete('/walks/{id}', { path: { id } });
+  await captureLoadingAndError(phone, 'walk', /^\/walks\/[\w-]+$/, () =>
+    phone.pressButton(/Morning walk/),
+  );
+  await phone.getText('This walk has been deleted.').waitFor();
+  await captureScreen(phone, 'walk-removed');
 });

@@ -14,7 +14,7 @@ export async function stallRequests(phone: Phone, path: RegExp) {
     stalledRoutes.push(route);
   });
   return async () => {
-    await Promise.allSettled(stalledRoutes.map(route => route.continue()));
+    await Promise.allSettled(stalledRoutes.map(route => route.fallback()));
     await stopIntercepting();
   };
 }
@@ -22,6 +22,10 @@ export async function stallRequests(phone: Phone, path: RegExp) {
 /** Answers matching requests with a 500. Returns a function that stops doing so. */
 export function failRequests(phone: Phone, path: RegExp) {
   return interceptRequests(phone, path, route =>
-    route.fulfill({ status: 500, headers: { 'access-control-allow-origin': '*' } }),
+    route.fulfill({
+      status: 500,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { code: 'internal_error' },
+    }),
   );
 }
