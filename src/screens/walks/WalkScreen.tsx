@@ -11,6 +11,7 @@ import { MapDetailLayout } from '../../components/map/MapDetailLayout';
 import { TrackMap } from '../../components/map/TrackMap';
 import { UploadNotice } from '../../components/uploads/UploadNotice';
 import { formatWalkDate } from '../../components/walks/describeWalk';
+import { FollowedRouteSection } from '../../components/walks/FollowedRouteSection';
 import { OthersViewSection } from '../../components/walks/OthersViewSection';
 import { RouteUploadPanel } from '../../components/walks/RouteUploadPanel';
 import { useWalkMenu } from '../../components/walks/useWalkMenu';
@@ -78,6 +79,7 @@ function WalkDetail({ walk }: { walk: OwnWalk }): ReactElement {
           <WalkStatisticsRow walk={content} />
         </Column>
         {routeUpload && <RouteUploadPanel upload={routeUpload} />}
+        {content.routeId !== null && <FollowedRouteSection routeId={content.routeId} />}
         <PhotoStrip photoUrls={photoUrls} />
         {content.note ? (
           <Section title="Your note">
