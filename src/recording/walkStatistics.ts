@@ -92,3 +92,7 @@ export function computeWalkStatistics(segments: TrackPoint[][]): WalkStatistics 
     elevationGainM: elevation.gainM === null ? null : Math.round(elevation.gainM),
   };
 }
+
+export function isLongEnoughToSave(walk: { distanceM: number } | undefined): boolean {
+  return walk !== undefined && walk.distanceM >= MIN_WALK_DISTANCE_M;
+}

@@ -2,11 +2,10 @@ import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
-import { Banner } from './Banner';
 import { ErrorView } from './ErrorView';
+import { RetryBanner } from './RetryBanner';
 import { useRefreshControl } from './useRefreshControl';
 
 type PagedQuery = Pick<
@@ -63,8 +62,7 @@ export function PagedList<Item>({
       return skeleton;
     }
     if (query.isFetchNextPageError) {
-      const retryAction = { label: 'Retry', onPress: query.fetchNextPage };
-      return <Banner message={getErrorMessage(query.error)} action={retryAction} />;
+      return <RetryBanner error={query.error} onRetry={query.fetchNextPage} />;
     }
     return null;
   }

@@ -14,15 +14,17 @@ const MODE_BUTTON_CLEARANCE = 60;
 interface DiscoverListProps {
   search: DiscoverSearch;
   origin: Coordinate | null;
+  onShowMap(): void;
 }
 
-export function DiscoverList({ search, origin }: DiscoverListProps): ReactElement {
+export function DiscoverList({ search, origin, onShowMap }: DiscoverListProps): ReactElement {
   const navigation = useNavigation();
   const recordAction = {
     label: 'Record a walk',
     onPress: () => navigation.navigate('Tabs', { screen: 'Record' }),
   };
   const clearAction = { label: 'Clear filters', onPress: search.clearCriteria };
+  const mapAction = { label: 'Browse the map', onPress: onShowMap };
   return (
     <PagedList
       // A new search starts at the top of the list.
@@ -40,7 +42,7 @@ export function DiscoverList({ search, origin }: DiscoverListProps): ReactElemen
           icon="baby-carriage"
           message={NO_ROUTES_MESSAGE}
           action={search.hasCriteria ? clearAction : recordAction}
-          secondaryAction={search.hasCriteria ? recordAction : undefined}
+          secondaryAction={search.hasCriteria ? recordAction : mapAction}
         />
       }
       bottomClearance={MODE_BUTTON_CLEARANCE}

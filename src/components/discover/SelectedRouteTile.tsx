@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import type { RouteOrSummary } from '../../api/routes';
 import { getFloatingStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
-import { Banner } from '../common/Banner';
+import { RetryBanner } from '../common/RetryBanner';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { ROUTE_TILE_HEIGHT, RouteTile } from '../routes/RouteTile';
 
@@ -19,9 +18,7 @@ export function SelectedRouteTile({ query }: { query: RouteOrSummary }): ReactEl
     return <RouteTile route={route} onPress={openRoute} style={styles.floating} />;
   }
   if (error) {
-    return (
-      <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
-    );
+    return <RetryBanner error={error} onRetry={refetch} />;
   }
   return (
     <View style={styles.floating}>

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { EventDetail } from '../../api/eventCache';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { useDirections } from '../../hooks/useDirections';
 import {
   formatClockTime,
   formatEndTime,
@@ -30,17 +29,10 @@ export function EventOverview({
   event: EventDetail;
   nowMs: number;
 }): ReactElement {
-  const { links } = useServices();
-  const showToast = useToast();
+  const openDirections = useDirections();
   const phase = getEventPhase(event, nowMs);
   const meetingPoint = { lat: event.meetLat, lng: event.meetLng };
   const foreignStart = formatForeignStart(event.startsAt, event.timeZone);
-
-  function openDirections() {
-    links
-      .openDirections(meetingPoint, event.meetLabel)
-      .catch(() => showToast('We couldn’t find a maps app on this phone.'));
-  }
 
   return (
     <Column gap="lg">
@@ -76,7 +68,7 @@ export function EventOverview({
           label={event.meetLabel}
           description="Get directions"
           accessory={<Icon name="directions" size={26} color="accent" />}
-          onPress={openDirections}
+          onPress={() => openDirections(meetingPoint, event.meetLabel)}
         />
       </Panel>
     </Column>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../common/Banner';
 import { Panel } from '../common/Panel';
+import { RetryBanner } from '../common/RetryBanner';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { PlaceList } from './PlaceList';
 import type { PlaceSearch } from './usePlaceSearch';
@@ -12,9 +12,7 @@ export function PlaceResults({ search }: { search: PlaceSearch }): ReactElement 
     return <PlaceList places={places} onSelect={search.selectPlace} />;
   }
   if (error) {
-    return (
-      <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
-    );
+    return <RetryBanner error={error} onRetry={refetch} />;
   }
   if (places && !search.query.isPlaceholderData) {
     const message = 'We couldn’t find that place. Check the spelling, or try a nearby town.';

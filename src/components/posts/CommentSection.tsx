@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useCommentsQuery } from '../../api/comments';
-import { getErrorMessage } from '../../api/errors';
 import { getPageItems } from '../../api/pagination';
 import type { Post } from '../../api/postCache';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
+import { RetryBanner } from '../common/RetryBanner';
 import { Section } from '../common/Section';
 import { Text } from '../common/Text';
 import { PeopleSkeleton } from '../people/PersonRow';
@@ -18,9 +17,9 @@ export function CommentSection({ post }: { post: Post }): ReactElement {
     <Section title="Comments">
       {query.isPending && <PeopleSkeleton rowCount={2} />}
       {(query.isLoadingError || query.isFetchNextPageError) && (
-        <Banner
-          message={getErrorMessage(query.error)}
-          action={{ label: 'Retry', onPress: query.data ? query.fetchNextPage : query.refetch }}
+        <RetryBanner
+          error={query.error}
+          onRetry={query.data ? query.fetchNextPage : query.refetch}
         />
       )}
       {query.hasNextPage && (

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import { spacing } from '../../styles/tokens';
-import { Banner } from '../common/Banner';
 import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/ListRow';
 import { Panel } from '../common/Panel';
+import { RetryBanner } from '../common/RetryBanner';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -55,7 +54,7 @@ function SubjectPreview({ subject }: { subject: PostSubject }) {
   if (!attachment) {
     return error ? (
       <View style={styles.error}>
-        <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
+        <RetryBanner error={error} onRetry={refetch} />
       </View>
     ) : (
       <Skeleton>

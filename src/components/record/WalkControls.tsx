@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useRecorderState } from '../../hooks/recording/useRecorder';
-import { MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
+import { isLongEnoughToSave, MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/overlays/useConfirmation';
 import { Column, Row } from '../common/Stack';
@@ -17,12 +17,11 @@ export function WalkControls(): ReactElement {
   const requestConfirmation = useConfirmation();
 
   async function confirmFinish() {
-    const isShort = recorder.liveStore.getState().distanceM < MIN_WALK_DISTANCE_M;
     const isConfirmed = await requestConfirmation({
       title: 'Finish this walk?',
-      message: isShort
-        ? `Walks under ${MIN_WALK_DISTANCE_M} metres are too short to save.`
-        : 'Next you can name it, add photos and save it.',
+      message: isLongEnoughToSave(recorder.liveStore.getState())
+        ? 'Next you can name it, add photos and save it.'
+        : `Walks under ${MIN_WALK_DISTANCE_M} metres are too short to save.`,
       confirmLabel: 'Finish walk',
       cancelLabel: 'Keep walking',
     });
@@ -31,7 +30,7 @@ export function WalkControls(): ReactElement {
     }
   }
 
-  if (finishedWalk && finishedWalk.statistics.distanceM < MIN_WALK_DISTANCE_M) {
+  if (finishedWalk && !isLongEnoughToSave(finishedWalk.statistics)) {
     return (
       <Column gap="md">
         <Text color="textMuted" isCentered>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '../../context/ServicesContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { getRecordingPermissionsQuery } from '../../hooks/recording/useRecordingPermissions';
-import { MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
+import { isLongEnoughToSave } from '../../recording/walkStatistics';
 import { useConfirmation } from '../common/overlays/useConfirmation';
 
 interface RecordingActions {
@@ -66,8 +66,7 @@ export function useRecordingActions(): RecordingActions {
     },
     finishWalk() {
       recorder.finish();
-      const distanceM = recorder.store.getState().finishedWalk?.statistics.distanceM ?? 0;
-      if (distanceM >= MIN_WALK_DISTANCE_M) {
+      if (isLongEnoughToSave(recorder.store.getState().finishedWalk?.statistics)) {
         navigation.navigate('SaveWalk');
       }
     },

@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSheetHost } from '../../context/SheetHostContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useRecorderState } from '../../hooks/recording/useRecorder';
-import { MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
+import { isLongEnoughToSave } from '../../recording/walkStatistics';
 import { Button } from '../common/Button';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -21,10 +21,9 @@ export function useRecoveryPrompt(): void {
 
   const showPrompt = useEffectEvent(async () => {
     const { finishedWalk } = recorder.store.getState();
-    const isTooShort = (finishedWalk?.statistics.distanceM ?? 0) < MIN_WALK_DISTANCE_M;
-    const finishedChoice = isTooShort
-      ? { label: 'Discard', run: recorder.clear }
-      : { label: 'Save this walk', run: finishWalk };
+    const finishedChoice = isLongEnoughToSave(finishedWalk?.statistics)
+      ? { label: 'Save this walk', run: finishWalk }
+      : { label: 'Discard', run: recorder.clear };
     const choices = finishedWalk
       ? [finishedChoice]
       : [

@@ -11,6 +11,7 @@ import { getReviewUploadId, type ReviewUpload } from '../../offline/reviewUpload
 import type { DraftPhoto } from '../../offline/uploadTypes';
 import { createTextSchema } from '../../utils/validation';
 import { MultipleChoiceChips } from '../common/ChipGroup';
+import { FieldMessage } from '../common/forms/FieldMessage';
 import { FormTextField } from '../common/forms/FormTextField';
 import { SubmitButton } from '../common/forms/SubmitButton';
 import { useDiscardGuard } from '../common/overlays/useDiscardGuard';
@@ -74,10 +75,14 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
       kind="modal"
       title={initialValues ? 'Edit review' : 'Write review'}
       footer={
-        <SubmitButton
-          label={initialValues ? 'Save review' : 'Post review'}
-          submission={submission}
-        />
+        <>
+          {/* The stars cannot take focus, so an error beside them may be out of view. */}
+          <FieldMessage error={rating.fieldState.error?.message} />
+          <SubmitButton
+            label={initialValues ? 'Save review' : 'Post review'}
+            submission={submission}
+          />
+        </>
       }
     >
       <Column gap="sm">
@@ -87,7 +92,7 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
         <StarField
           value={rating.field.value}
           onChange={rating.field.onChange}
-          error={rating.fieldState.error?.message}
+          isInvalid={rating.fieldState.invalid}
         />
       </Column>
       <Column gap="xs">

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import type { RouteSummary } from '../../api/routes';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { Panel } from '../common/Panel';
+import { RetryBanner } from '../common/RetryBanner';
 import { Section } from '../common/Section';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -34,9 +33,8 @@ export function ReviewsSection({ route }: { route: RouteSummary }): ReactElement
         </Panel>
       );
     }
-    const retryAction = { label: 'Retry', onPress: query.refetch };
     return query.error ? (
-      <Banner message={getErrorMessage(query.error)} action={retryAction} />
+      <RetryBanner error={query.error} onRetry={query.refetch} />
     ) : (
       <ReviewsSkeleton />
     );

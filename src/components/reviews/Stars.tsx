@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount } from '../../utils/formatCount';
-import { FieldMessage } from '../common/forms/FieldMessage';
 import { Icon } from '../common/Icon';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -32,10 +31,11 @@ interface StarFieldProps {
   /** 0 is no rating. */
   value: number;
   onChange(rating: number): void;
-  error?: string;
+  isInvalid: boolean;
 }
 
-export function StarField({ value, onChange, error }: StarFieldProps): ReactElement {
+export function StarField({ value, onChange, isInvalid }: StarFieldProps): ReactElement {
+  const promptColor = isInvalid ? 'danger' : 'textMuted';
   return (
     <Column gap="xs" style={styles.field}>
       <Row role="radiogroup" aria-label="Rating" style={styles.stars}>
@@ -52,13 +52,9 @@ export function StarField({ value, onChange, error }: StarFieldProps): ReactElem
           </Touchable>
         ))}
       </Row>
-      {error ? (
-        <FieldMessage error={error} />
-      ) : (
-        <Text variant="smallStrong" color={value > 0 ? 'text' : 'textMuted'}>
-          {RATING_WORDS[value - 1] ?? 'Tap a star to rate it'}
-        </Text>
-      )}
+      <Text variant="smallStrong" color={value > 0 ? 'text' : promptColor}>
+        {RATING_WORDS[value - 1] ?? 'Tap a star to rate it'}
+      </Text>
     </Column>
   );
 }

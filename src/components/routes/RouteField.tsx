@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import type { RouteSummary } from '../../api/routes';
 import { useRouteSearch } from '../../api/routeSearch';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -7,10 +6,10 @@ import { useKnownOrigin } from '../../hooks/useSearchOrigin';
 import { useStableValue } from '../../hooks/useStableValue';
 import { NO_ROUTE_FILTERS } from '../../runtime/routeFilters';
 import type { Coordinate } from '../../utils/geometry';
-import { Banner } from '../common/Banner';
 import { Button } from '../common/Button';
 import { FieldMessage } from '../common/forms/FieldMessage';
 import { Sheet } from '../common/overlays/Sheet';
+import { RetryBanner } from '../common/RetryBanner';
 import { SearchField } from '../common/SearchField';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
@@ -85,8 +84,7 @@ function RouteChoices({ origin, onSelect }: RouteChoicesProps): ReactElement {
 
   function renderWithoutRoutes() {
     if (query.error) {
-      const action = { label: 'Retry', onPress: query.refetch };
-      return <Banner message={getErrorMessage(query.error)} action={action} />;
+      return <RetryBanner error={query.error} onRetry={query.refetch} />;
     }
     if (origin && query.isPending) {
       return (

@@ -10,7 +10,6 @@ import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { toRemotePhotos } from '../../offline/draftPhotos';
 import type { DraftPhoto } from '../../offline/uploadTypes';
 import { sendPhoto } from '../../offline/userUploadQueue';
-import { createTextSchema } from '../../utils/validation';
 import { ConflictBanner } from '../accessibility/ConflictBanner';
 import { FormTextField } from '../common/forms/FormTextField';
 import { SubmitButton } from '../common/forms/SubmitButton';
@@ -18,8 +17,12 @@ import { useDiscardGuard } from '../common/overlays/useDiscardGuard';
 import { ScrollScreen } from '../common/Screen';
 import { Text } from '../common/Text';
 import { PhotoField } from '../uploads/PhotoField';
-import { AttributeFields } from '../walks/AttributeFields';
-import { requiredAttributeRules } from '../walks/walkForms';
+import { AttributeErrorSummary, AttributeFields } from '../walks/AttributeFields';
+import {
+  requiredAreaNameSchema,
+  requiredAttributeRules,
+  routeNameSchema,
+} from '../walks/walkForms';
 
 type RouteValues = Pick<
   Route,
@@ -27,8 +30,8 @@ type RouteValues = Pick<
 > & { photos: DraftPhoto[] };
 
 const routeSchema = Joi.object<RouteValues>({
-  name: createTextSchema({ ...limits.routeName, requiredMessage: 'Give the route a name.' }),
-  areaName: createTextSchema({ ...limits.areaName, requiredMessage: 'Say which area it’s in.' }),
+  name: routeNameSchema,
+  areaName: requiredAreaNameSchema,
   ...requiredAttributeRules,
   photos: Joi.array(),
 });
@@ -70,7 +73,12 @@ export function RouteForm({ route }: { route: Route }): ReactElement {
       <ScrollScreen
         kind="modal"
         title="Edit route"
-        footer={<SubmitButton label="Save changes" submission={form.submission} />}
+        footer={
+          <>
+            <AttributeErrorSummary />
+            <SubmitButton label="Save changes" submission={form.submission} />
+          </>
+        }
       >
         <FormTextField
           control={control}

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import type { Route } from '../../api/routes';
-import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { useDirections } from '../../hooks/useDirections';
 import { getRouteStart, listRoutePhotoUrls } from '../../utils/routes';
 import { BuggyCheckSection } from '../accessibility/BuggyCheckSection';
 import { Banner } from '../common/Banner';
@@ -61,20 +60,14 @@ function TagCounts({ tagCounts }: Pick<Route, 'tagCounts'>): ReactElement | null
 
 function RouteLinks({ route }: { route: Route }): ReactElement {
   const navigation = useNavigation();
-  const { links } = useServices();
-  const showToast = useToast();
-
-  async function openDirections() {
-    try {
-      await links.openDirections(getRouteStart(route), route.name);
-    } catch {
-      showToast('We couldn’t find a maps app on this phone.');
-    }
-  }
-
+  const openDirections = useDirections();
   return (
     <Panel isFlush>
-      <ListRow icon="directions" label="Directions to the start" onPress={openDirections} />
+      <ListRow
+        icon="directions"
+        label="Directions to the start"
+        onPress={() => openDirections(getRouteStart(route), route.name)}
+      />
       <ListRow
         icon="share-outline"
         label="Share to feed"

@@ -31,12 +31,17 @@ const titleSchema = createTextSchema({
   ...limits.walkTitle,
   requiredMessage: 'Give your walk a title.',
 });
+export const routeNameSchema = createTextSchema({
+  ...limits.routeName,
+  requiredMessage: 'Give your route a name.',
+});
+export const requiredAreaNameSchema = createTextSchema({
+  ...limits.areaName,
+  requiredMessage: 'Name the area, so that parents can find the route.',
+});
 const areaNameSchema = Joi.when('isAreaNameRequired', {
   is: true,
-  then: createTextSchema({
-    ...limits.areaName,
-    requiredMessage: 'Name the area, so that parents can find the route.',
-  }),
+  then: requiredAreaNameSchema,
   otherwise: createTextSchema({ maxLength: limits.areaName.maxLength }),
 });
 const answerSchema = Joi.any()
@@ -59,10 +64,7 @@ const walkRules = { title: titleSchema, note: createTextSchema(limits.walkNote) 
 export const walkFormSchema = Joi.object<WalkFormValues>(walkRules).unknown();
 
 export const routeFormSchema = Joi.object<RouteFormValues>({
-  title: createTextSchema({
-    ...limits.routeName,
-    requiredMessage: 'Give your route a name.',
-  }),
+  title: routeNameSchema,
   areaName: areaNameSchema,
   ...requiredAttributeRules,
 }).unknown();

@@ -23,6 +23,7 @@ export function DiscoverScreen(): ReactElement {
   const [mode, setMode] = useState<'list' | 'map'>('list');
   const [controlsHeight, setControlsHeight] = useState(0);
   const { origin, status } = searchOrigin;
+  const showMap = () => setMode('map');
   const isMapShown = mode === 'map' && origin !== null;
   useAndroidBack(isMapShown, () => setMode('list'));
 
@@ -64,10 +65,10 @@ export function DiscoverScreen(): ReactElement {
         </Column>
         <FilterChips />
       </Column>
-      {!isMapShown && <DiscoverList search={search} origin={origin} />}
+      {!isMapShown && <DiscoverList search={search} origin={origin} onShowMap={showMap} />}
       {!isMapShown && search.routes.length > 0 && (
         <View style={styles.modeButton}>
-          <ModeButton targetMode="map" onPress={() => setMode('map')} />
+          <ModeButton targetMode="map" onPress={showMap} />
         </View>
       )}
     </Screen>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { useOperatorQuery } from '../../api/operator';
-import { Banner } from '../../components/common/Banner';
 import { Illustration } from '../../components/common/Illustration';
 import { ListRow } from '../../components/common/ListRow';
+import { RetryBanner } from '../../components/common/RetryBanner';
 import { ScrollScreen } from '../../components/common/Screen';
 import { Section } from '../../components/common/Section';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
@@ -50,9 +49,7 @@ function ContactRow(): ReactElement {
     );
   }
   if (error) {
-    return (
-      <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
-    );
+    return <RetryBanner error={error} onRetry={refetch} />;
   }
   return (
     <Skeleton>

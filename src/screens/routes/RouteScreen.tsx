@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage, isNotFoundError } from '../../api/errors';
+import { isNotFoundError } from '../../api/errors';
 import { useRouteOrSummary } from '../../api/routes';
-import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
+import { RetryBanner } from '../../components/common/RetryBanner';
 import { Screen, ScrollScreen } from '../../components/common/Screen';
 import { Skeleton, SkeletonBlock } from '../../components/common/Skeleton';
 import { Row } from '../../components/common/Stack';
@@ -60,7 +60,7 @@ export function RouteScreen({ navigation, route: { params } }: ScreenProps<'Rout
     if (error) {
       return (
         <>
-          <Banner message={getErrorMessage(error)} action={{ label: 'Retry', onPress: refetch }} />
+          <RetryBanner error={error} onRetry={refetch} />
           {reviewUpload && <ReviewEntryView entry={reviewUpload} />}
         </>
       );

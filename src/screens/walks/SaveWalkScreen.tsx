@@ -13,7 +13,7 @@ import { WalkDetailFields } from '../../components/walks/WalkDetailFields';
 import { useUserScope } from '../../context/UserScopeContext';
 import type { ScreenProps } from '../../navigation/parameters';
 import type { FinishedWalk } from '../../recording/recorderTypes';
-import { MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
+import { isLongEnoughToSave, MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
 
 const TITLE = 'Save walk';
 
@@ -37,7 +37,7 @@ export function SaveWalkScreen({ navigation }: ScreenProps<'SaveWalk'>): ReactEl
 
 function SaveWalkForm({ finishedWalk }: { finishedWalk: FinishedWalk }): ReactElement {
   const { form, submission, crop, discardWalk } = useSaveWalkForm(finishedWalk);
-  const isTooShort = crop.track.distanceM < MIN_WALK_DISTANCE_M;
+  const isTooShort = !isLongEnoughToSave(crop.track);
   const footer = (
     <>
       {isTooShort && (
