@@ -1,12 +1,16 @@
 import { type Coordinate, measureDistanceM, measureTrackM, type Track } from '../geometry/track.js';
-import { getZoneCentre, isEdgeInZone } from './privacyZones.js';
+import { getZoneCentre, isEdgeInZone, MAX_ZONE_REACH_M } from './privacyZones.js';
 
 const HIDDEN_END_LENGTH_M = 200;
 /** Shorter remnants show nothing useful, and trace the boundary of a zone. */
 const MIN_REMNANT_LENGTH_M = 30;
+/** A longer gap between segments is a ride, or separates two walks of an imported file. */
+const MAX_PAUSE_GAP_M = 200;
+/** Every edge is tested against every zone. A track with more long gaps is hidden whole. */
+const MAX_LONG_GAP_COUNT = 20;
 
 export interface MaskOptions {
-  /** The owner's fixed secret, which offsets every zone. */
+  /** The owner's fixed secret, from which each zone's offset follows. */
   secret: string;
   homeLocation: Coordinate | null;
   isStartPublic?: boolean;
@@ -22,12 +26,35 @@ export interface MaskedTrack {
   isPartlyHidden: boolean;
 }
 
-function listZoneCentres(track: Track, options: MaskOptions): Coordinate[] {
+/** Either side of a long gap can be a door. Two public ends declare the whole track public. */
+function listPrivateGaps(track: Track, options: MaskOptions): Coordinate[][] {
+  if (options.isStartPublic && options.isEndPublic) {
+    return [];
+  }
+  return track.flatMap((segment, index) => {
+    const from = track[index - 1]?.at(-1);
+    const to = segment[0];
+    return from && to && measureDistanceM(from, to) > MAX_PAUSE_GAP_M ? [[from, to]] : [];
+  });
+}
+
+/** A public end covers the end that cropping removed only when that one's zone could hide it. */
+function listPrivateEnds(end?: Coordinate, uncroppedEnd?: Coordinate | null, isPublic = false) {
+  if (!isPublic) {
+    return [end, uncroppedEnd];
+  }
+  const isCroppedFar =
+    end && uncroppedEnd && measureDistanceM(end, uncroppedEnd) > MAX_ZONE_REACH_M;
+  return isCroppedFar ? [uncroppedEnd] : [];
+}
+
+function listZoneCentres(track: Track, gaps: Coordinate[][], options: MaskOptions): Coordinate[] {
   const points = track.flat();
   const privateLocations = [
     options.homeLocation,
-    ...(options.isStartPublic ? [] : [points.at(0), options.uncroppedStart]),
-    ...(options.isEndPublic ? [] : [points.at(-1), options.uncroppedEnd]),
+    ...listPrivateEnds(points.at(0), options.uncroppedStart, options.isStartPublic),
+    ...listPrivateEnds(points.at(-1), options.uncroppedEnd, options.isEndPublic),
+    ...gaps.flat(),
   ];
   return privateLocations.flatMap(location =>
     location ? [getZoneCentre(location, options.secret)] : [],
@@ -42,7 +69,11 @@ function listZoneCentres(track: Track, options: MaskOptions): Coordinate[] {
  * track, because the length of a hidden part locates its far end along a street.
  */
 export function maskTrack(track: Track, options: MaskOptions): MaskedTrack {
-  const zoneCentres = listZoneCentres(track, options);
+  const gaps = listPrivateGaps(track, options);
+  if (gaps.length > MAX_LONG_GAP_COUNT) {
+    return { track: [], isPartlyHidden: true };
+  }
+  const zoneCentres = listZoneCentres(track, gaps, options);
   const minOffsetM = options.isStartPublic ? 0 : HIDDEN_END_LENGTH_M;
   const maxOffsetM = options.isEndPublic ? Infinity : measureTrackM(track) - HIDDEN_END_LENGTH_M;
   const visibleParts: Track = [];

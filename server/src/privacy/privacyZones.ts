@@ -1,26 +1,56 @@
 import { createHash } from 'node:crypto';
-import { destination } from '@turf/destination';
 import type { Coordinate } from '../geometry/track.js';
 
 const ZONE_RADIUS_M = 250;
 /** Under 50, so that projection and rounding errors cannot bring a visible point within 200 m. */
 const MAX_OFFSET_M = 48;
+/** No zone extends further from the location that it protects. */
+export const MAX_ZONE_REACH_M = ZONE_RADIUS_M + MAX_OFFSET_M;
 const METRES_PER_DEGREE = 111_195;
+/** About 340 m by 340 m in Britain. */
+const GRID_STEP_DEGREES = { lat: 0.003, lng: 0.005 };
+
+/** A secret vector in metres, uniform over a disc. */
+function getGridOffset(row: number, column: number, secret: string) {
+  const digest = createHash('sha256').update(`${secret} ${row} ${column}`).digest();
+  const lengthM = MAX_OFFSET_M * Math.sqrt(digest.readUInt32BE(0) / 2 ** 32);
+  const angle = (2 * Math.PI * digest.readUInt32BE(4)) / 2 ** 32;
+  return { x: lengthM * Math.cos(angle), y: lengthM * Math.sin(angle) };
+}
+
+/** Interpolates the offsets of the four grid points around `location`. */
+function getOffset(location: Coordinate, secret: string) {
+  const row = location.lat / GRID_STEP_DEGREES.lat;
+  const column = location.lng / GRID_STEP_DEGREES.lng;
+  let x = 0;
+  let y = 0;
+  let squaredWeightSum = 0;
+  for (const gridRow of [Math.floor(row), Math.floor(row) + 1]) {
+    for (const gridColumn of [Math.floor(column), Math.floor(column) + 1]) {
+      const weight = (1 - Math.abs(row - gridRow)) * (1 - Math.abs(column - gridColumn));
+      const offset = getGridOffset(gridRow, gridColumn, secret);
+      x += weight * offset.x;
+      y += weight * offset.y;
+      squaredWeightSum += weight ** 2;
+    }
+  }
+  // Averaging shortens random vectors. This restores their spread, up to MAX_OFFSET_M.
+  const scale = Math.min(1 / Math.sqrt(squaredWeightSum), MAX_OFFSET_M / Math.hypot(x, y));
+  return { x: x * scale, y: y * scale };
+}
 
 /**
  * Returns the centre of the zone that protects `location`. A circle centred on a door can be fitted
- * from the points where tracks stop, and fresh randomness averages out over many walks, so each
- * user has one fixed offset, uniform over a disc.
+ * from the points where tracks stop, so the centre is offset. Fresh randomness would average out
+ * over many walks, and one offset per user could be measured at a known start such as a park gate.
+ * The offset is therefore fixed by `secret` and changes gradually with `location`.
  */
 export function getZoneCentre(location: Coordinate, secret: string): Coordinate {
-  const digest = createHash('sha256').update(secret).digest();
-  const offsetM = MAX_OFFSET_M * Math.sqrt(digest.readUInt32BE(0) / 2 ** 32);
-  const bearingDegrees = (360 * digest.readUInt32BE(4)) / 2 ** 32;
-  const centre = destination([location.lng, location.lat], offsetM, bearingDegrees, {
-    units: 'meters',
-  });
-  const [lng, lat] = centre.geometry.coordinates as [number, number];
-  return { lat, lng };
+  const { x, y } = getOffset(location, secret);
+  return {
+    lat: location.lat + y / METRES_PER_DEGREE,
+    lng: location.lng + x / (METRES_PER_DEGREE * Math.cos((location.lat * Math.PI) / 180)),
+  };
 }
 
 /** Metres east and north from `from` to `to`, on a plane tangent at `originLat`. */

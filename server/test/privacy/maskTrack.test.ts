@@ -114,3 +114,58 @@ test('spreads zone centres over 50 m around the door', () => {
   expect(Math.max(...offsetsM)).toBeLessThan(50);
   expect(offsetsM.filter(offsetM => offsetM > 25).length).toBeGreaterThan(120);
 });
+
+test('protects the start that cropping removed, also when the new start is public', () => {
+  const croppedTrack = [joinWaypoints([moveEast(600), moveEast(900), moveEast(-900)], 10)];
+  const { track } = maskTrack(croppedTrack, { ...PUBLIC_ENDS, uncroppedStart: DOOR });
+  expect(measureClearanceM(track, DOOR)).toBeGreaterThan(200);
+});
+
+test('shows a public start whole when cropping moved it only a little', () => {
+  const croppedTrack = [createLine(100, 900)];
+  const { track } = maskTrack(croppedTrack, { ...PUBLIC_ENDS, uncroppedStart: DOOR });
+  expect(track).toEqual(croppedTrack);
+});
+
+test.each([
+  ['ends', [createLine(1500, 0), createLine(5000, 6000)]],
+  ['resumes', [createLine(6000, 5000), createLine(0, 1500)]],
+])('protects the door where a walk %s beside a ride', (_verb, trackWithRide) => {
+  const { track } = maskTrack(trackWithRide, OPTIONS);
+  expect(measureClearanceM(track, DOOR)).toBeGreaterThan(200);
+});
+
+test('shows both sides of a short pause', () => {
+  const { track } = maskTrack([createLine(-1000, 0), createLine(40, 1000)], OPTIONS);
+  expect(track.flat()).toEqual(expect.arrayContaining([DOOR, moveEast(40)]));
+});
+
+test('hides a track that is made of over 20 separate walks', () => {
+  const walks = Array.from({ length: 22 }, (_, index) =>
+    createLine(index * 2000, index * 2000 + 1000),
+  );
+  expect(maskTrack(walks, OPTIONS)).toEqual({ track: [], isPartlyHidden: true });
+});
+
+describe('the offset of a zone', () => {
+  /** How far from the centre of the door's zone the offset of `knownLocation` leads. */
+  function listPredictionErrorsM(knownLocation) {
+    return Array.from({ length: 200 }, (_, index) => {
+      const knownCentre = getZoneCentre(knownLocation, `secret ${index}`);
+      const predictedCentre = {
+        lat: DOOR.lat + knownCentre.lat - knownLocation.lat,
+        lng: DOOR.lng + knownCentre.lng - knownLocation.lng,
+      };
+      return measureDistanceM(predictedCentre, getZoneCentre(DOOR, `secret ${index}`));
+    });
+  }
+
+  test('at a park gate does not give away the offset at the door', () => {
+    const errorsM = listPredictionErrorsM(moveEast(500));
+    expect(errorsM.filter(errorM => errorM > 20).length).toBeGreaterThan(150);
+  });
+
+  test('barely changes between walks from one door, so averaging cannot remove it', () => {
+    expect(Math.max(...listPredictionErrorsM(moveEast(15)))).toBeLessThan(10);
+  });
+});
