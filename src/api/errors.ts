@@ -33,7 +33,7 @@ export function convertAxiosError(error: unknown): unknown {
   }
   const { response } = error;
   // A body without our error code comes from a proxy or a captive portal, not from the API.
-  if (!response?.data?.code) {
+  if (typeof response?.data?.code !== 'string') {
     return new NetworkError(error.message);
   }
   const { code, message = UNEXPECTED_ERROR_MESSAGE, fields } = response.data;

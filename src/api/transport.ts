@@ -1,5 +1,5 @@
 import axios from 'axios';
-import { convertAxiosError, isNetworkError } from './errors';
+import { convertAxiosError, isNetworkError, NetworkError } from './errors';
 import type { HttpMethod } from './types';
 
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -36,6 +36,11 @@ export function createTransport(
         signal: request.signal,
         timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
       });
+      // The API answers with JSON or a 204. Taking a Wi-Fi sign-in page for a confirmation would
+      // remove an unsent walk from the upload queue.
+      if (response.status !== 204 && typeof response.data !== 'object') {
+        throw new NetworkError(`status ${response.status} came without a JSON body`);
+      }
       onReachabilityChange(true);
       return response.data;
     } catch (axiosError) {
