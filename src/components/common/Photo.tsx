@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { usePhotoUri, type PhotoSize } from '../../hooks/usePhotoUri';
 import { createStylesHook } from '../../styles/theme';
 import { Icon } from './Icon';
@@ -26,11 +27,12 @@ export function Photo({
 }: PhotoProps): ReactElement {
   const styles = useStyles();
   const uri = usePhotoUri(url, size);
-  // Keyed by URI because lists recycle this component for other photos.
-  const [failedUri, setFailedUri] = useState<string | null>(null);
+  // Lists recycle this component for other photos, and a restored connection merits another attempt.
+  const attemptKey = `${useConnectionStatus()} ${uri}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
   return (
     <View aria-hidden={label === undefined} style={[styles.frame, style]}>
-      {failedUri === uri ? (
+      {failedAttemptKey === attemptKey ? (
         fallback
       ) : (
         <Image
@@ -40,7 +42,8 @@ export function Photo({
           accessible={label !== undefined}
           aria-label={label}
           resizeMode={resizeMode}
-          onError={() => setFailedUri(uri)}
+          onLoad={() => setFailedAttemptKey(null)}
+          onError={() => setFailedAttemptKey(attemptKey)}
           style={StyleSheet.absoluteFill}
         />
       )}
