@@ -11,3 +11,6 @@ export const modalOptions: NativeStackNavigationOptions = {
   presentation: 'fullScreenModal',
   animation: 'slide_from_bottom',
 };
+
+/** From iOS 26, a swipe anywhere goes back by default, which competes with panning a map. */
+export const mapOptions: NativeStackNavigationOptions = { fullScreenGestureEnabled: false };

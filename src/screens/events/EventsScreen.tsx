@@ -75,7 +75,7 @@ function NearbyEvents({ origin, onHost }: { origin: Coordinate; onHost(): void }
     <EventList
       query={useNearbyEventsQuery(origin)}
       header={
-        <Row style={styles.originRow}>
+        <Row isWrapping style={styles.originRow}>
           <Text color="textMuted">Within {radius} of</Text>
           <OriginButton />
         </Row>
