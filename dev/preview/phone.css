@@ -19,6 +19,11 @@ body,
   overflow: hidden;
 }
 
+/* A phone's multiline field starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A phone has overlay scroll indicators and no focus ring. */
 * {
   scrollbar-width: none;

@@ -1,5 +1,6 @@
+require('@testing-library/react-native/dont-cleanup-after-each');
 const { notifyManager } = require('@tanstack/react-query');
-const { act, configure } = require('@testing-library/react-native');
+const { act, cleanup, configure } = require('@testing-library/react-native');
 
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
@@ -9,3 +10,7 @@ configure({ asyncUtilTimeout: 15_000 });
 
 // Responses arrive between a test's steps, outside any act scope.
 notifyManager.setNotifyFunction(notify => act(notify));
+
+// The automatic cleanup yields to the event loop before it unmounts, which lets pending timers,
+// such as the tab navigator's, update the screens outside act.
+afterEach(() => cleanup());

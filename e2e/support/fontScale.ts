@@ -8,7 +8,9 @@ import { MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE } from '../../src/styles/tokens';
 export async function enlargeText(page: Page): Promise<() => Promise<void>> {
   const styleElement = await page.evaluateHandle(
     ([maxScale, maxSize]) => {
-      const rules = [...document.querySelectorAll<HTMLElement>('[dir=auto], input, textarea')]
+      const rules = [
+        ...document.querySelectorAll<HTMLElement>('[dir=auto], [dir=auto] span, input, textarea'),
+      ]
         .filter(element => !element.closest('[aria-hidden=true], [role=tab]'))
         .map((element, index) => {
           const { fontSize, lineHeight } = getComputedStyle(element);

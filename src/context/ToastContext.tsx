@@ -8,6 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { getErrorMessage } from '../api/errors';
 import { useRequiredContext } from './useRequiredContext';
 
 const TOAST_DURATION_MS = 4000;
@@ -40,6 +41,12 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
 
 export function useToast(): (message: string) => void {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
+}
+
+/** Returns a function that tells the user why an action failed. */
+export function useErrorToast(): (error: unknown) => void {
+  const showToast = useToast();
+  return error => showToast(getErrorMessage(error));
 }
 
 export function useToastMessage(): string | null {

@@ -7,6 +7,7 @@ const textPairs = [
     pageColors.map(fill => [text, fill]),
   ),
   ['onPrimary', 'primary'],
+  ...['avatarMint', 'avatarYellow', 'avatarPeach', 'avatarBlue'].map(fill => ['onPrimary', fill]),
   ['onAccent', 'accent'],
   ['onDanger', 'danger'],
   ['onInverse', 'inverse'],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createStylesHook } from '../../styles/theme';
+import { StyleSheet, View } from 'react-native';
+import type { ColorName } from '../../styles/palettes';
+import { useTheme } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
 import { Photo } from './Photo';
 import { Text } from './Text';
@@ -11,15 +12,22 @@ interface AvatarProps {
   size?: number;
 }
 
+const FILL_COLORS: ColorName[] = ['avatarMint', 'avatarYellow', 'avatarPeach', 'avatarBlue'];
+
+/** The same name always has the same colour. */
+function getFillColor(displayName: string): ColorName {
+  const checksum = Array.from(displayName).reduce((sum, letter) => sum + letter.charCodeAt(0), 0);
+  return FILL_COLORS[checksum % FILL_COLORS.length] as ColorName;
+}
+
 function getInitials(displayName: string): string {
   const words = displayName.trim().split(/\s+/).slice(0, 2);
   return words.map(word => Array.from(word)[0]?.toUpperCase()).join('');
 }
 
 export function Avatar({ displayName, avatarUrl, size = 40 }: AvatarProps): ReactElement {
-  const styles = useStyles();
-  const fill = displayName.length % 2 === 0 ? styles.turquoiseFill : styles.yellowFill;
-  const circleStyle = [styles.circle, fill, { width: size, height: size }];
+  const backgroundColor = useTheme().colors[getFillColor(displayName)];
+  const circleStyle = [styles.circle, { width: size, height: size, backgroundColor }];
   const initials = (
     <Text
       variant="button"
@@ -40,8 +48,6 @@ export function Avatar({ displayName, avatarUrl, size = 40 }: AvatarProps): Reac
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   circle: { borderRadius: radius.pill, alignItems: 'center', justifyContent: 'center' },
-  turquoiseFill: { backgroundColor: colors.primary },
-  yellowFill: { backgroundColor: colors.illustrationSun },
-}));
+});

@@ -1,9 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { spacing } from '../../styles/tokens';
+import { ConnectionBanner } from './ConnectionBanner';
 import { ErrorView } from './ErrorView';
 import { RetryBanner } from './RetryBanner';
 import { useRefreshControl } from './useRefreshControl';
@@ -28,6 +30,8 @@ interface PagedListProps<Item> extends Pick<
   items: readonly Item[];
   skeleton: ReactElement;
   emptyView: ReactElement;
+  /** Adds the offline banner above cached rows, and names them in it. */
+  contentName?: string;
   /** Space to keep clear below the last row, for a floating button. */
   bottomClearance?: number;
 }
@@ -38,11 +42,15 @@ export function PagedList<Item>({
   items,
   skeleton,
   emptyView,
+  contentName,
   bottomClearance = 0,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
+  const hasContent = query.data !== undefined || items.length > 0;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
@@ -68,25 +76,31 @@ export function PagedList<Item>({
   }
 
   return (
-    <FlashList
-      data={items}
-      contentContainerStyle={{
-        paddingHorizontal: spacing.lg,
-        paddingBottom: spacing.lg + bottomInset + bottomClearance,
-      }}
-      ItemSeparatorComponent={Separator}
-      ListEmptyComponent={renderWithoutItems()}
-      ListFooterComponent={renderFooter()}
-      ListFooterComponentStyle={styles.footer}
-      // Rows added at the top, such as a new post, must come into view.
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={1}
-      refreshControl={refreshControl}
-      {...listProps}
-    />
+    <>
+      {contentName !== undefined && hasContent && (
+        <ConnectionBanner contentName={contentName} style={styles.banner} />
+      )}
+      <FlashList
+        ref={listRef}
+        data={items}
+        contentContainerStyle={{
+          paddingHorizontal: spacing.lg,
+          paddingBottom: spacing.lg + bottomInset + bottomClearance,
+        }}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={renderWithoutItems()}
+        ListFooterComponent={renderFooter()}
+        ListFooterComponentStyle={styles.footer}
+        // Rows added at the top, such as a new post, must come into view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1}
+        refreshControl={refreshControl}
+        {...listProps}
+      />
+    </>
   );
 }
 
@@ -95,6 +109,7 @@ function Separator(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
   separator: { height: spacing.md },
   footer: { paddingTop: spacing.md },
 });

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MessageView } from './MessageView';
 import { ScrollScreen } from './Screen';
 
 export function RestartView({ onRestart }: { onRestart(): void }): ReactElement {
+  const insets = useSafeAreaInsets();
   return (
-    <ScrollScreen>
+    <ScrollScreen scrollProps={{ style: { marginTop: insets.top } }}>
       <MessageView
         icon="baby-carriage"
         title="We hit a bump"

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { spacing } from '../../styles/tokens';
+import { spacing, touchTarget } from '../../styles/tokens';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
@@ -32,13 +32,13 @@ export function ScreenHeader({
         <IconButton icon="arrow-left" label="Back" onPress={navigation.goBack} />
       )}
       {kind === 'modal' && <IconButton icon="close" label="Close" onPress={navigation.goBack} />}
-      <Column isFlexible={!isTab} style={styles.title}>
-        {title !== '' && (
-          <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={1}>
+      {title !== '' && (
+        <Column isFlexible={!isTab} style={styles.title}>
+          <Text variant={isTab ? 'title' : 'heading'} role="heading" numberOfLines={2}>
             {title}
           </Text>
-        )}
-      </Column>
+        </Column>
+      )}
       {accessory}
     </Row>
   );
@@ -47,5 +47,5 @@ export function ScreenHeader({
 const styles = StyleSheet.create({
   header: { paddingHorizontal: spacing.sm, paddingBottom: spacing.sm },
   tabHeader: { paddingHorizontal: spacing.lg, justifyContent: 'space-between' },
-  title: { minHeight: 44, justifyContent: 'center' },
+  title: { minHeight: touchTarget.standard, justifyContent: 'center' },
 });

@@ -22,6 +22,8 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  // Segments are equal until enlarged text needs a second row. The 1% absorbs pixel rounding.
+  const minWidth = `${100 / options.length - 1}%` as const;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(option => {
@@ -32,7 +34,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, { minWidth }]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               <Text
@@ -51,7 +53,12 @@ export function SegmentedControl<Value extends string>({
 }
 
 const useStyles = createStylesHook(colors => ({
-  control: { ...getPanelStyle(colors), flexDirection: 'row', borderRadius: radius.sheet },
+  control: {
+    ...getPanelStyle(colors),
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    borderRadius: radius.sheet,
+  },
   segment: { flexGrow: 1, flexShrink: 1, minHeight: touchTarget.standard, padding: 3 },
   pill: {
     flexGrow: 1,

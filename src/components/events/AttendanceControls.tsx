@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import type { EventDetail } from '../../api/eventCache';
 import { useAttendanceMutation } from '../../api/events';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useCurrentUser } from '../../context/UserScopeContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { Button } from '../common/Button';
@@ -17,11 +16,10 @@ import { isEventFull } from './eventLabels';
 export function AttendanceControls({ event }: { event: EventDetail }): ReactElement {
   const navigation = useNavigation();
   const { email, isEmailVerified } = useCurrentUser();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const requestConfirmation = useConfirmation();
   const { requestPermission } = useNotificationPermission();
   const { mutate: setAttendance, isPending } = useAttendanceMutation(event.id);
-  const showError = (error: unknown) => showToast(getErrorMessage(error));
 
   /** Email is the only way to reach an attendee whose app is closed. */
   async function offerVerification() {
@@ -71,7 +69,7 @@ export function AttendanceControls({ event }: { event: EventDetail }): ReactElem
       )}
       <Button
         label={isFull ? 'Full' : 'Going'}
-        icon={isFull ? undefined : 'check'}
+        icon={isFull ? undefined : 'calendar-plus'}
         isDisabled={isFull}
         isBusy={isPending}
         onPress={() => setAttendance(true, { onSuccess: handleJoined, onError: showError })}

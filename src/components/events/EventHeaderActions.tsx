@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import type { EventDetail } from '../../api/eventCache';
 import { useServices } from '../../context/ServicesContext';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useSafetyMenuItems } from '../../hooks/useSafety';
 import { IconButton } from '../common/IconButton';
 import { useMenu } from '../common/overlays/useMenu';
@@ -16,16 +15,16 @@ interface EventHeaderActionsProps {
 export function EventHeaderActions({ event, isActive }: EventHeaderActionsProps): ReactElement {
   const navigation = useNavigation();
   const { share } = useServices();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const showMenu = useMenu();
-  const getSafetyItems = useSafetyMenuItems();
-  const menuItems = getSafetyItems({ type: 'event', id: event.id }, event.host, navigation.goBack);
+  const listSafetyItems = useSafetyMenuItems();
+  const menuItems = listSafetyItems({ type: 'event', id: event.id }, event.host, navigation.goBack);
 
   // A message can be forwarded to anyone, so it carries none of the event's details.
   function shareEvent() {
     share
       .shareLink({ title: 'Pramble', message: 'Fancy this walk on Pramble?', url: event.shareUrl })
-      .catch(error => showToast(getErrorMessage(error)));
+      .catch(showError);
   }
 
   return (
@@ -34,7 +33,7 @@ export function EventHeaderActions({ event, isActive }: EventHeaderActionsProps)
       {menuItems.length > 0 && (
         <IconButton
           icon="dots-horizontal"
-          label="More options"
+          label="Event options"
           onPress={() => showMenu(menuItems)}
         />
       )}

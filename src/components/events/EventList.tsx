@@ -6,7 +6,6 @@ import { getPageItems } from '../../api/pagination';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { spacing } from '../../styles/tokens';
 import { formatPeriod, isEventListed } from '../../utils/eventSchedule';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { PagedList } from '../common/PagedList';
 import { Text } from '../common/Text';
 import { EventListSkeleton, EventRow } from './EventRow';
@@ -30,31 +29,28 @@ export function EventList({ query, header, emptyView }: EventListProps): ReactEl
   const nowMs = useCurrentTime();
   const events = getPageItems(query.data).filter(event => isEventListed(event, nowMs));
   return (
-    <>
-      {query.data && <ConnectionBanner contentName="events" style={styles.banner} />}
-      <PagedList
-        query={query}
-        items={insertPeriodHeadings(events, nowMs)}
-        keyExtractor={item => (typeof item === 'string' ? item : item.id)}
-        getItemType={item => typeof item}
-        renderItem={({ item, index }) =>
-          typeof item === 'string' ? (
-            <Text variant="bodyStrong" role="heading" style={index > 0 && styles.heading}>
-              {item}
-            </Text>
-          ) : (
-            <EventRow event={item} nowMs={nowMs} />
-          )
-        }
-        ListHeaderComponent={header}
-        skeleton={<EventListSkeleton />}
-        emptyView={emptyView}
-      />
-    </>
+    <PagedList
+      contentName="events"
+      query={query}
+      items={insertPeriodHeadings(events, nowMs)}
+      keyExtractor={item => (typeof item === 'string' ? item : item.id)}
+      getItemType={item => typeof item}
+      renderItem={({ item, index }) =>
+        typeof item === 'string' ? (
+          <Text variant="bodyStrong" role="heading" style={index > 0 && styles.heading}>
+            {item}
+          </Text>
+        ) : (
+          <EventRow event={item} nowMs={nowMs} />
+        )
+      }
+      ListHeaderComponent={header}
+      skeleton={<EventListSkeleton />}
+      emptyView={emptyView}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   heading: { marginTop: spacing.sm },
 });

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../../api/errors';
 import type { EventDetail } from '../../api/eventCache';
 import { useCancelEventMutation } from '../../api/events';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { formatCount } from '../../utils/formatCount';
 import { Button } from '../common/Button';
 import { useConfirmation } from '../common/overlays/useConfirmation';
@@ -12,7 +11,7 @@ import { Row } from '../common/Stack';
 
 export function HostControls({ event }: { event: EventDetail }): ReactElement {
   const navigation = useNavigation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const requestConfirmation = useConfirmation();
   const { mutate: cancelEvent, isPending } = useCancelEventMutation(event.id);
 
@@ -26,12 +25,12 @@ export function HostControls({ event }: { event: EventDetail }): ReactElement {
       isDestructive: true,
     });
     if (isConfirmed) {
-      cancelEvent(undefined, { onError: error => showToast(getErrorMessage(error)) });
+      cancelEvent(undefined, { onError: showError });
     }
   }
 
   return (
-    <Row isWrapping>
+    <Row isWrapping style={styles.row}>
       <Button
         label="Cancel event"
         variant="dangerLink"
@@ -48,4 +47,7 @@ export function HostControls({ event }: { event: EventDetail }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ editButton: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  editButton: { flexGrow: 1 },
+});

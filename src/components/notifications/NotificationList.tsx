@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { limits } from '../../api/generated/limits';
 import { useMarkReadMutation, useNotificationsQuery } from '../../api/notifications';
 import { getPageItems } from '../../api/pagination';
 import { useIsScreenVisible } from '../../hooks/useIsScreenVisible';
 import { useStableValue } from '../../hooks/useStableValue';
-import { spacing } from '../../styles/tokens';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { MessageView } from '../common/MessageView';
 import { PagedList } from '../common/PagedList';
 import { NotificationListSkeleton, NotificationRow } from './NotificationRow';
@@ -32,35 +29,29 @@ export function NotificationList(): ReactElement {
   }, [isVisible, unreadIds, markRead]);
 
   return (
-    <>
-      {query.data && <ConnectionBanner contentName="notifications" style={styles.banner} />}
-      <PagedList
-        query={query}
-        items={notifications}
-        keyExtractor={notification => notification.id}
-        renderItem={({ item }) => (
-          <NotificationRow
-            notification={item}
-            isNew={!item.isRead || highlightedIds.includes(item.id)}
-          />
-        )}
-        skeleton={<NotificationListSkeleton />}
-        emptyView={
-          <MessageView
-            icon="bell-outline"
-            title="All quiet"
-            message="If a walk you’ve joined is moved or cancelled, you’ll hear about it here."
-            action={{
-              label: 'Find an event',
-              onPress: () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
-            }}
-          />
-        }
-      />
-    </>
+    <PagedList
+      contentName="notifications"
+      query={query}
+      items={notifications}
+      keyExtractor={notification => notification.id}
+      renderItem={({ item }) => (
+        <NotificationRow
+          notification={item}
+          isNew={!item.isRead || highlightedIds.includes(item.id)}
+        />
+      )}
+      skeleton={<NotificationListSkeleton />}
+      emptyView={
+        <MessageView
+          icon="bell-outline"
+          title="All quiet"
+          message="If a walk you’ve joined is moved or cancelled, you’ll hear about it here."
+          action={{
+            label: 'Find an event',
+            onPress: () => navigation.navigate('Tabs', { screen: 'Events' }, { pop: true }),
+          }}
+        />
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});

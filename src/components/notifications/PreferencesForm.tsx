@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { usePreferencesMutation, type NotificationPreferences } from '../../api/notifications';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useCurrentUser } from '../../context/UserScopeContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { Banner } from '../common/Banner';
@@ -25,7 +24,7 @@ const REMINDER_OPTIONS = [
 export function PreferencesForm({ saved }: { saved: NotificationPreferences }): ReactElement {
   const navigation = useNavigation();
   const { email, isEmailVerified } = useCurrentUser();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { isRefused, enableNotifications } = useNotificationPermission();
   const { mutateAsync: saveChanges } = usePreferencesMutation();
   const [pendingChanges, setPendingChanges] = useState<Changes[]>([]);
@@ -33,7 +32,7 @@ export function PreferencesForm({ saved }: { saved: NotificationPreferences }): 
 
   async function changePreferences(changes: Changes) {
     setPendingChanges(pending => [...pending, changes]);
-    await saveChanges(changes).catch(error => showToast(getErrorMessage(error)));
+    await saveChanges(changes).catch(showError);
     setPendingChanges(pending => pending.filter(other => other !== changes));
   }
 

@@ -1,26 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { FollowRelation, Profile } from '../../api/people';
+import { useProfileQuery, type FollowRelation } from '../../api/people';
 import { spacing, touchTarget } from '../../styles/tokens';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 
 /** The follower and following counts, each of which opens its list. */
-export function FollowCounts({ profile }: { profile: Profile }): ReactElement {
-  const { id: userId, followerCount, followingCount } = profile;
+export function FollowCounts({ userId }: { userId: string }): ReactElement {
+  const { followerCount, followingCount } = useProfileQuery(userId).data ?? {};
   const navigation = useNavigation();
 
-  function renderCount(relation: FollowRelation, count: number, label: string) {
+  function renderCount(relation: FollowRelation, count: number | undefined, label: string) {
     return (
       <Touchable
         role="link"
-        aria-label={`${count} ${label}`}
+        aria-label={count === undefined ? label : `${count} ${label}`}
         onPress={() => navigation.navigate('FollowList', { userId, relation })}
         style={styles.count}
       >
-        <Text variant="figure">{count}</Text>
+        <Text variant="bodyStrong">{count ?? '–'}</Text>
         <Text variant="small" color="textMuted">
           {label}
         </Text>
@@ -29,7 +29,7 @@ export function FollowCounts({ profile }: { profile: Profile }): ReactElement {
   }
 
   return (
-    <Row isWrapping gap="lg" style={styles.counts}>
+    <Row isWrapping gap="md" style={styles.counts}>
       {renderCount('followers', followerCount, followerCount === 1 ? 'follower' : 'followers')}
       {renderCount('following', followingCount, 'following')}
     </Row>
@@ -38,5 +38,10 @@ export function FollowCounts({ profile }: { profile: Profile }): ReactElement {
 
 const styles = StyleSheet.create({
   counts: { rowGap: 0 },
-  count: { minHeight: touchTarget.standard, paddingRight: spacing.sm, justifyContent: 'center' },
+  count: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: touchTarget.standard,
+  },
 });

@@ -1,8 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../styles/tokens';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { PagedList } from '../common/PagedList';
 import { PeopleSkeleton } from './PersonRow';
 
@@ -20,20 +17,14 @@ export function PeopleList<Item extends { id: string }>({
   emptyView,
 }: PeopleListProps<Item>): ReactElement {
   return (
-    <>
-      {query.data !== undefined && <ConnectionBanner contentName="people" style={styles.banner} />}
-      <PagedList
-        query={query}
-        items={people}
-        keyExtractor={person => person.id}
-        renderItem={({ item }) => renderPerson(item)}
-        skeleton={<PeopleSkeleton />}
-        emptyView={emptyView}
-      />
-    </>
+    <PagedList
+      contentName="people"
+      query={query}
+      items={people}
+      keyExtractor={person => person.id}
+      renderItem={({ item }) => renderPerson(item)}
+      skeleton={<PeopleSkeleton />}
+      emptyView={emptyView}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});

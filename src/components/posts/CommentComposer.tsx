@@ -6,6 +6,7 @@ import { useCommentCreation } from '../../api/comments';
 import { getErrorMessage } from '../../api/errors';
 import { limits } from '../../api/generated/limits';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { getInputStyle } from '../../styles/surfaces';
 import { createStylesHook, useTheme } from '../../styles/theme';
 import { radius, spacing, touchTarget, typography } from '../../styles/tokens';
 import { createId } from '../../utils/createId';
@@ -89,16 +90,14 @@ export function CommentComposer({ postId, inputRef, onSent }: CommentComposerPro
 const useStyles = createStylesHook(colors => ({
   row: { alignItems: 'flex-end' },
   input: {
+    ...getInputStyle(colors),
     flex: 1,
     minWidth: 0,
     minHeight: touchTarget.standard,
     maxHeight: 112,
     paddingHorizontal: spacing.lg,
     paddingVertical: 11,
-    borderWidth: 1,
-    borderColor: colors.controlBorder,
     borderRadius: radius.sheet,
-    backgroundColor: colors.surface,
     fontSize: typography.body.fontSize,
     color: colors.text,
   },

@@ -7,6 +7,7 @@ import { useApi } from '../../context/UserScopeContext';
 import { useOptimisticToggle } from '../../hooks/useOptimisticToggle';
 import { spacing, touchTarget } from '../../styles/tokens';
 import { formatCount } from '../../utils/formatCount';
+import { HeartIcon } from '../common/HeartIcon';
 import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -39,11 +40,7 @@ export function PostActions({ post, onComment }: PostActionsProps): ReactElement
         onPress={() => setLiked(!isLiked)}
         style={styles.action}
       >
-        <Icon
-          name={isLiked ? 'heart' : 'heart-outline'}
-          size={24}
-          color={isLiked ? 'danger' : 'text'}
-        />
+        <HeartIcon key={id} isFilled={isLiked} />
         <Text>{likeCount}</Text>
       </Touchable>
       <Touchable

@@ -1,12 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { getPageItems } from '../../api/pagination';
 import type { Post } from '../../api/postCache';
 import type { PostsQuery } from '../../api/posts';
 import { useUploads } from '../../hooks/useUploads';
-import { spacing } from '../../styles/tokens';
-import { ConnectionBanner } from '../common/ConnectionBanner';
 import { PagedList } from '../common/PagedList';
 import { PostCard } from './PostCard';
 import { PostSkeleton } from './PostSkeleton';
@@ -44,30 +41,22 @@ export function PostList({
   );
 
   return (
-    <>
-      {(query.data || queuedPosts.length > 0) && (
-        <ConnectionBanner contentName="posts" style={styles.banner} />
-      )}
-      <PagedList
-        query={query}
-        items={[...queuedPosts, ...posts]}
-        keyExtractor={item => item.id}
-        getItemType={item => ('payload' in item ? 'queued' : 'published')}
-        renderItem={({ item }) =>
-          'payload' in item ? (
-            <QueuedPostCard upload={item} />
-          ) : (
-            <PostCard post={item} onOpen={openPost} onComment={openComments} />
-          )
-        }
-        ListHeaderComponent={header}
-        skeleton={<PostSkeleton />}
-        emptyView={emptyView}
-      />
-    </>
+    <PagedList
+      contentName="posts"
+      query={query}
+      items={[...queuedPosts, ...posts]}
+      keyExtractor={item => item.id}
+      getItemType={item => ('payload' in item ? 'queued' : 'published')}
+      renderItem={({ item }) =>
+        'payload' in item ? (
+          <QueuedPostCard upload={item} />
+        ) : (
+          <PostCard post={item} onOpen={openPost} onComment={openComments} />
+        )
+      }
+      ListHeaderComponent={header}
+      skeleton={<PostSkeleton />}
+      emptyView={emptyView}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});

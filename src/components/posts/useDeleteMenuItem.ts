@@ -1,5 +1,4 @@
-import { getErrorMessage } from '../../api/errors';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useConfirmation } from '../common/overlays/useConfirmation';
 import type { MenuItem } from '../common/overlays/useMenu';
 
@@ -12,7 +11,7 @@ interface Deletion {
 /** Returns a builder of a menu item that asks, deletes, and reports a failure. */
 export function useDeleteMenuItem(): (deletion: Deletion) => MenuItem {
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   return ({ subject, message, deleteContent }) => ({
     label: `Delete ${subject}`,
     icon: 'trash-can-outline',
@@ -25,7 +24,7 @@ export function useDeleteMenuItem(): (deletion: Deletion) => MenuItem {
         isDestructive: true,
       });
       if (isConfirmed) {
-        await deleteContent().catch(error => showToast(getErrorMessage(error)));
+        await deleteContent().catch(showError);
       }
     },
   });

@@ -42,7 +42,7 @@ export function AvatarField(props: AvatarFieldProps): ReactElement {
   if (avatarUrl) {
     menuItems.push({
       label: 'Remove photo',
-      icon: 'delete-outline',
+      icon: 'trash-can-outline',
       isDestructive: true,
       onPress: () => onChange('removed'),
     });

@@ -2,9 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { useProfileUpdate } from '../../api/currentUser';
-import { getErrorMessage } from '../../api/errors';
 import { useRuntime } from '../../context/RuntimeContext';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useUnits } from '../../context/UserScopeContext';
 import type { Units } from '../../utils/formatMeasurements';
 import { Panel } from '../common/Panel';
@@ -28,11 +27,11 @@ export function PreferencesPanel(): ReactElement {
   const { theme } = useStore(preferencesStore);
   const savedUnits = useUnits();
   const updateProfile = useProfileUpdate();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const unitsMutation = useMutation({
     scope: { id: 'units' },
     mutationFn: (units: Units) => updateProfile({ units }),
-    onError: error => showToast(getErrorMessage(error)),
+    onError: showError,
   });
   return (
     <Section title="Preferences">

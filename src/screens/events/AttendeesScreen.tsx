@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { useAttendeesQuery, useRemoveAttendeeMutation } from '../../api/events';
 import { getPageItems } from '../../api/pagination';
 import type { Schemas } from '../../api/types';
@@ -9,7 +8,7 @@ import { useConfirmation } from '../../components/common/overlays/useConfirmatio
 import { Screen } from '../../components/common/Screen';
 import { PeopleList } from '../../components/people/PeopleList';
 import { PersonRow } from '../../components/people/PersonRow';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import type { ScreenProps } from '../../navigation/parameters';
 
 export function AttendeesScreen({ navigation, route }: ScreenProps<'Attendees'>): ReactElement {
@@ -35,7 +34,7 @@ export function AttendeesScreen({ navigation, route }: ScreenProps<'Attendees'>)
 
 function AttendeeRow({ eventId, person }: { eventId: string; person: Schemas['UserSummary'] }) {
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const { mutate: removeAttendee, isPending } = useRemoveAttendeeMutation(eventId);
 
   async function confirmRemoval() {
@@ -46,7 +45,7 @@ function AttendeeRow({ eventId, person }: { eventId: string; person: Schemas['Us
       isDestructive: true,
     });
     if (isConfirmed) {
-      removeAttendee(person.id, { onError: error => showToast(getErrorMessage(error)) });
+      removeAttendee(person.id, { onError: showError });
     }
   }
 

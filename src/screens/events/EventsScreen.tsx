@@ -1,21 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { eventKeys } from '../../api/eventCache';
 import { useNearbyEventsQuery, useOwnEventsQuery } from '../../api/events';
 import { limits } from '../../api/generated/limits';
 import { Button } from '../../components/common/Button';
 import { MessageView } from '../../components/common/MessageView';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
-import { Row } from '../../components/common/Stack';
-import { Text } from '../../components/common/Text';
 import { EventList } from '../../components/events/EventList';
 import { EventListSkeleton } from '../../components/events/EventRow';
 import { UnreadUpdatesBanner } from '../../components/notifications/UnreadUpdatesBanner';
-import { OriginButton } from '../../components/places/OriginButton';
-import { PlacePrompt } from '../../components/places/PlacePrompt';
+import { OriginGate } from '../../components/places/OriginGate';
+import { OriginRow } from '../../components/places/OriginRow';
 import { useUnits } from '../../context/UserScopeContext';
-import { useSearchOrigin } from '../../hooks/useSearchOrigin';
+import { useTabPressRefetch } from '../../hooks/useTabPressRefetch';
 import { spacing } from '../../styles/tokens';
 import { formatDistance } from '../../utils/formatMeasurements';
 import type { Coordinate } from '../../utils/geometry';
@@ -31,13 +30,14 @@ export function EventsScreen(): ReactElement {
   const navigation = useNavigation();
   const [section, setSection] = useState<EventSection>('nearby');
   const openEditor = () => navigation.navigate('EventEditor');
+  useTabPressRefetch(eventKeys.lists);
   return (
     <Screen
       kind="tab"
       title="Events"
       accessory={<Button label="Host event" icon="plus" size="small" onPress={openEditor} />}
     >
-      <View style={styles.block}>
+      <View style={styles.sections}>
         <SegmentedControl<EventSection>
           label="Events section"
           options={SECTION_OPTIONS}
@@ -47,25 +47,13 @@ export function EventsScreen(): ReactElement {
         <UnreadUpdatesBanner />
       </View>
       {section === 'nearby' ? (
-        <NearbySection onHost={openEditor} />
+        <OriginGate skeleton={<EventListSkeleton />}>
+          {origin => <NearbyEvents origin={origin} onHost={openEditor} />}
+        </OriginGate>
       ) : (
         <OwnEvents onShowNearby={() => setSection('nearby')} />
       )}
     </Screen>
-  );
-}
-
-function NearbySection({ onHost }: { onHost(): void }) {
-  const { status, origin } = useSearchOrigin();
-  if (origin) {
-    return <NearbyEvents origin={origin} onHost={onHost} />;
-  }
-  return status === 'needsPlace' ? (
-    <PlacePrompt />
-  ) : (
-    <View style={styles.block}>
-      <EventListSkeleton />
-    </View>
   );
 }
 
@@ -74,12 +62,7 @@ function NearbyEvents({ origin, onHost }: { origin: Coordinate; onHost(): void }
   return (
     <EventList
       query={useNearbyEventsQuery(origin)}
-      header={
-        <Row isWrapping style={styles.originRow}>
-          <Text color="textMuted">Within {radius} of</Text>
-          <OriginButton />
-        </Row>
-      }
+      header={<OriginRow label={`Within ${radius} of`} />}
       emptyView={
         <MessageView
           icon="calendar-heart"
@@ -110,7 +93,6 @@ function OwnEvents({ onShowNearby }: { onShowNearby(): void }) {
 }
 
 const styles = StyleSheet.create({
-  block: { gap: spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-  originRow: { justifyContent: 'space-between' },
+  sections: { gap: spacing.xs, marginHorizontal: spacing.lg, marginBottom: spacing.sm },
   spacer: { height: spacing.sm },
 });

@@ -26,6 +26,16 @@ describe('the Events tab', () => {
     expect(screen.getByText(event.title)).toHaveStyle({ textDecorationLine: 'line-through' });
   });
 
+  it('fetches new events when the user returns to it', async () => {
+    await openListWith({});
+    await openTab('Profile');
+    api.events.addEvent({ title: 'Puddle patrol' });
+
+    await openTab('Events');
+
+    expect(await screen.findByText('Puddle patrol')).toBeOnTheScreen();
+  });
+
   it('shows a live change of the going count', async () => {
     const { event } = await openListWith({ goingCount: 5 });
     await waitFor(() => expect(api.realtime.isSubscribed(`event:${event.id}`)).toBe(true));

@@ -12,6 +12,7 @@ export function ChooseWalkScreen({ navigation }: ScreenProps<'ChooseWalk'>): Rea
   return (
     <Screen kind="modal" title="Attach a walk">
       <PagedList
+        contentName="walks"
         query={query}
         items={walks}
         keyExtractor={walk => walk.id}

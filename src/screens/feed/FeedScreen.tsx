@@ -1,7 +1,5 @@
-import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { postKeys } from '../../api/postCache';
 import { useFollowingFeedQuery, useNearbyFeedQuery } from '../../api/posts';
@@ -10,13 +8,11 @@ import { MessageView } from '../../components/common/MessageView';
 import { Screen } from '../../components/common/Screen';
 import { SegmentedControl } from '../../components/common/SegmentedControl';
 import { Row } from '../../components/common/Stack';
-import { Text } from '../../components/common/Text';
-import { OriginButton } from '../../components/places/OriginButton';
-import { PlacePrompt } from '../../components/places/PlacePrompt';
+import { OriginGate } from '../../components/places/OriginGate';
+import { OriginRow } from '../../components/places/OriginRow';
 import { PostList } from '../../components/posts/PostList';
 import { PostSkeleton } from '../../components/posts/PostSkeleton';
-import { useSearchOrigin } from '../../hooks/useSearchOrigin';
-import type { TabParameters } from '../../navigation/parameters';
+import { useTabPressRefetch } from '../../hooks/useTabPressRefetch';
 import { spacing } from '../../styles/tokens';
 import type { Coordinate } from '../../utils/geometry';
 
@@ -27,21 +23,10 @@ const SECTION_OPTIONS = [
   { value: 'nearby', label: 'Nearby' },
 ] as const;
 
-export function FeedScreen({
-  navigation: tabNavigation,
-}: BottomTabScreenProps<TabParameters, 'Feed'>): ReactElement {
+export function FeedScreen(): ReactElement {
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
   const [section, setSection] = useState<FeedSection>('following');
-
-  // The tab stays mounted, so nothing else would fetch newer posts on returning to it.
-  useEffect(
-    () =>
-      tabNavigation.addListener('tabPress', () => {
-        void queryClient.invalidateQueries({ queryKey: postKeys.lists });
-      }),
-    [tabNavigation, queryClient],
-  );
+  useTabPressRefetch(postKeys.lists);
 
   return (
     <Screen
@@ -63,7 +48,7 @@ export function FeedScreen({
         </Row>
       }
     >
-      <View style={styles.block}>
+      <View style={styles.sections}>
         <SegmentedControl<FeedSection>
           label="Feed section"
           options={SECTION_OPTIONS}
@@ -74,7 +59,9 @@ export function FeedScreen({
       {section === 'following' ? (
         <FollowingFeed onShowNearby={() => setSection('nearby')} />
       ) : (
-        <NearbySection />
+        <OriginGate skeleton={<PostSkeleton />}>
+          {origin => <NearbyFeed origin={origin} />}
+        </OriginGate>
       )}
     </Screen>
   );
@@ -99,20 +86,6 @@ function FollowingFeed({ onShowNearby }: { onShowNearby(): void }) {
   );
 }
 
-function NearbySection() {
-  const { status, origin } = useSearchOrigin();
-  if (origin) {
-    return <NearbyFeed origin={origin} />;
-  }
-  return status === 'needsPlace' ? (
-    <PlacePrompt />
-  ) : (
-    <View style={styles.block}>
-      <PostSkeleton />
-    </View>
-  );
-}
-
 function NearbyFeed({ origin }: { origin: Coordinate }) {
   const navigation = useNavigation();
   const query = useNearbyFeedQuery(origin);
@@ -120,12 +93,7 @@ function NearbyFeed({ origin }: { origin: Coordinate }) {
     <PostList
       query={query}
       showsQueuedPosts
-      header={
-        <Row style={styles.originRow}>
-          <Text color="textMuted">Posts around</Text>
-          <OriginButton />
-        </Row>
-      }
+      header={<OriginRow label="Posts around" />}
       emptyView={
         <MessageView
           icon="camera-outline"
@@ -138,6 +106,5 @@ function NearbyFeed({ origin }: { origin: Coordinate }) {
 }
 
 const styles = StyleSheet.create({
-  block: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-  originRow: { justifyContent: 'space-between', marginBottom: spacing.xs },
+  sections: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
 });

@@ -135,3 +135,26 @@ test('returning to the tab fetches newer posts', async () => {
 
   expect(await screen.findByText('Puddles!')).toBeVisible();
 });
+
+test('loads the next page at the end of the list', async () => {
+  const { api, author, post } = await arrangePost();
+  const olderPost = api.community.addPost(author, { caption: 'Puddles!' });
+  api.handlers['GET /feed'] = ({ query }) =>
+    query.get('cursor') === 'second-page'
+      ? { items: [olderPost], nextCursor: null }
+      : { items: [post], nextCursor: 'second-page' };
+
+  await openFeed(api);
+
+  expect(await screen.findByText('Puddles!')).toBeVisible();
+});
+
+test('the photo viewer opens at the pressed photo and moves to the next', async () => {
+  const { api } = await arrangePost({ photoUrls: ['/media/1?s', '/media/2?s', '/media/3?s'] });
+  await openFeed(api);
+  await pressButton('Open photo 2 of 3');
+
+  await pressButton('Next photo');
+
+  expect(screen.getByText('3 of 3')).toBeVisible();
+});

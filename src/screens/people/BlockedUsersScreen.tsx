@@ -1,7 +1,6 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useBlockedUsersQuery, useUnblockMutation, type BlockedUser } from '../../api/blocks';
-import { getErrorMessage } from '../../api/errors';
 import { getPageItems } from '../../api/pagination';
 import { Button } from '../../components/common/Button';
 import { MessageView } from '../../components/common/MessageView';
@@ -9,7 +8,7 @@ import { useConfirmation } from '../../components/common/overlays/useConfirmatio
 import { Screen } from '../../components/common/Screen';
 import { PeopleList } from '../../components/people/PeopleList';
 import { PersonRow } from '../../components/people/PersonRow';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import type { ScreenProps } from '../../navigation/parameters';
 
 export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>): ReactElement {
@@ -35,7 +34,7 @@ export function BlockedUsersScreen({ navigation }: ScreenProps<'BlockedUsers'>):
 
 function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const unblockMutation = useUnblockMutation();
 
   async function confirmUnblock() {
@@ -45,7 +44,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactElement {
       confirmLabel: 'Yes, unblock',
     });
     if (isConfirmed) {
-      unblockMutation.mutate(user.id, { onError: error => showToast(getErrorMessage(error)) });
+      unblockMutation.mutate(user.id, { onError: showError });
     }
   }
 

@@ -30,23 +30,25 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
         {url !== undefined && (
           <ZoomablePhoto key={url} url={url} label={`Photo ${index + 1}`} onSwipe={moveBy} />
         )}
-        <Row style={styles.controls}>
-          <IconButton
-            icon="chevron-left"
-            label="Previous photo"
-            isDisabled={index === 0}
-            onPress={() => moveBy(-1)}
-          />
-          <Text variant="smallStrong" aria-live="polite">
-            {index + 1} of {photoUrls.length}
-          </Text>
-          <IconButton
-            icon="chevron-right"
-            label="Next photo"
-            isDisabled={index === lastIndex}
-            onPress={() => moveBy(1)}
-          />
-        </Row>
+        {lastIndex > 0 && (
+          <Row style={styles.controls}>
+            <IconButton
+              icon="chevron-left"
+              label="Previous photo"
+              isDisabled={index === 0}
+              onPress={() => moveBy(-1)}
+            />
+            <Text variant="smallStrong" aria-live="polite">
+              {index + 1} of {photoUrls.length}
+            </Text>
+            <IconButton
+              icon="chevron-right"
+              label="Next photo"
+              isDisabled={index === lastIndex}
+              onPress={() => moveBy(1)}
+            />
+          </Row>
+        )}
       </View>
     </ColorSchemeContext.Provider>
   );

@@ -9,7 +9,7 @@ import { useToast } from '../../context/ToastContext';
 
 const TOPICS: Topic[] = [
   {
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     title: 'What goes',
     text: 'Your profile, walks, photos, posts, comments, likes and follows disappear straight away, and are erased within 30 days. So is anything not yet uploaded from this phone.',
   },

@@ -34,7 +34,7 @@ const TOPICS: Topic[] = [
     text: 'If the app crashes, a technical report may go to Sentry so we can fix it. It has no location or email in it.',
   },
   {
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     title: 'Leave whenever you like',
     text: 'Delete your account and data from your Profile. Routes and reviews stay as “Former member”.',
   },

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { peopleKeys } from '../../api/people';
 import { Banner } from '../../components/common/Banner';
 import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { IconButton } from '../../components/common/IconButton';
@@ -11,11 +12,13 @@ import { PreferencesPanel } from '../../components/profile/PreferencesPanel';
 import { SettingsGroup } from '../../components/profile/SettingsGroup';
 import { useSignOut } from '../../components/profile/useSignOut';
 import { useCurrentUser } from '../../context/UserScopeContext';
+import { useTabPressRefetch } from '../../hooks/useTabPressRefetch';
 
 export function ProfileTabScreen(): ReactElement {
   const { navigate } = useNavigation();
   const user = useCurrentUser();
   const signOut = useSignOut();
+  useTabPressRefetch(peopleKeys.profiles);
   return (
     <ScrollScreen
       title="Profile"
@@ -31,6 +34,7 @@ export function ProfileTabScreen(): ReactElement {
     >
       <Column gap="md">
         <ConnectionBanner contentName="totals" />
+        <OwnProfileSummary />
         {!user.isEmailVerified && (
           <Banner
             tone="accent"
@@ -39,9 +43,13 @@ export function ProfileTabScreen(): ReactElement {
             action={{ label: 'Confirm', onPress: () => navigate('VerifyEmail') }}
           />
         )}
-        <OwnProfileSummary />
         <SettingsGroup>
           <ListRow icon="walk" label="My walks" onPress={() => navigate('MyWalks')} />
+          <ListRow
+            icon="image-multiple-outline"
+            label="My posts"
+            onPress={() => navigate('User', { userId: user.id })}
+          />
           <ListRow icon="heart-outline" label="Favourites" onPress={() => navigate('Favourites')} />
           <ListRow
             icon="bell-outline"
@@ -87,7 +95,7 @@ export function ProfileTabScreen(): ReactElement {
         />
         <ListRow icon="logout" label="Sign out" accessory={null} onPress={signOut} />
         <ListRow
-          icon="delete-outline"
+          icon="trash-can-outline"
           label="Delete my account and data"
           isDestructive
           onPress={() => navigate('DeleteAccount')}

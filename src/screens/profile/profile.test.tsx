@@ -61,6 +61,62 @@ it('warns at sign-out about a walk in progress', async () => {
   expect(await screen.findByText(/You have 1 item not uploaded yet/)).toBeOnTheScreen();
 });
 
+it('opens the followers from their count', async () => {
+  const api = await startTestApi();
+  api.community.addProfile({ id: api.accounts.user.id, followerCount: 1 });
+  api.community.addProfile({ displayName: 'Priya', isFollower: true });
+  await renderApp(api);
+  await openTab('Profile');
+  await userEvent.press(await screen.findByRole('link', { name: '1 follower' }));
+  expect(await screen.findByText('Priya')).toBeVisible();
+});
+
+describe('avatar', () => {
+  async function pickAvatar(device) {
+    device.dialogs.selection.photos = [{ uri: 'file:///avatar.jpg', mimeType: 'image/jpeg' }];
+    await pressButton('Edit profile');
+    await pressButton('Add a photo');
+    await pressButton(/Choose from library/);
+    await screen.findByRole('button', { name: 'Change photo' });
+  }
+
+  async function waitForProfileUpdate(api) {
+    await waitFor(() => expect(api.listRequests('PATCH /me')).toHaveLength(1));
+    return api.listRequests('PATCH /me')[0].body;
+  }
+
+  it('saves the ID of the uploaded photo', async () => {
+    const { api, device } = await openProfile();
+    await pickAvatar(device);
+    await pressButton('Save');
+    const { avatarPhotoId } = await waitForProfileUpdate(api);
+    expect([...api.media.ids]).toEqual([avatarPhotoId]);
+  });
+
+  it('keeps the chosen photo for a retry when its upload fails', async () => {
+    const { api, device } = await openProfile();
+    await pickAvatar(device);
+    api.failNext('POST /media', 'lostRequest');
+    await pressButton('Save');
+    await pressButton('Retry');
+    const { avatarPhotoId } = await waitForProfileUpdate(api);
+    expect([...api.media.ids]).toEqual([avatarPhotoId]);
+  });
+
+  it('clears a removed photo', async () => {
+    const api = await startTestApi();
+    api.accounts.user.avatarUrl = '/media/avatar?signature=test';
+    await renderApp(api);
+    await openTab('Profile');
+    await pressButton('Edit profile');
+    await pressButton('Change photo');
+    await pressButton(/Remove photo/);
+    await screen.findByRole('button', { name: 'Add a photo' });
+    await pressButton('Save');
+    expect((await waitForProfileUpdate(api)).avatarPhotoId).toBeNull();
+  });
+});
+
 describe('account deletion', () => {
   it("erases the user's local data", async () => {
     const { api, device } = await openProfile();

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastMessage } from '../../../context/ToastContext';
 import { getFloatingStyle } from '../../../styles/surfaces';
@@ -18,13 +19,17 @@ export function ToastView(): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <Animated.View
+      entering={FadeInUp.duration(180)}
+      exiting={FadeOut.duration(140)}
+      style={[styles.container, { top: insets.top + spacing.sm }]}
+    >
       <View style={styles.toast}>
         <Text variant="smallStrong" color="onInverse" role="status" isCentered>
           {message}
         </Text>
       </View>
-    </View>
+    </Animated.View>
   );
 }
 
