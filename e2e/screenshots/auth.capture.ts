@@ -20,7 +20,7 @@ test('sign-up screens', async ({ openPhone }) => {
   await captureScreen(phone, 'location-permission');
 });
 
-test('sign-in screens', async ({ openPhone }) => {
+test('sign-in screens', async ({ backend, openPhone }) => {
   const phone = await openPhone({ settings: { isOnline: false } });
   await phone.pressButton('Sign in');
   await phone.fillField('Email', 'sam@example.com');
@@ -36,4 +36,13 @@ test('sign-in screens', async ({ openPhone }) => {
   await phone.pressButton('Send code');
   await expect(phone.getText('Check your email')).toBeVisible();
   await captureScreen(phone, 'enter-code');
+
+  await phone.fillField('6-digit code', await backend.waitForCode('sam@example.com', 'sign-in'));
+  await phone.pressButton('Sign in');
+  await phone.fillField('Display name', 'Sam');
+  await captureScreen(phone, 'enter-code-new-account');
+
+  await phone.pressButton('Create account');
+  await expect(phone.getText('You’re in')).toBeVisible();
+  await captureScreen(phone, 'new-password');
 });

@@ -1,22 +1,17 @@
 import { SAMPLE_POSITION } from '../../dev/fakes/deviceSettings';
+import { failRequests, stallRequests } from '../support/apiFaults';
 import { captureScreen } from '../support/captureScreen';
 import { hostEvent, joinEvent, openEvent, searchMeetingPoint } from '../support/events';
 import { expect, test } from '../support/fixtures';
+import { logInToSeed } from '../support/seed';
 
 // The sample region's time zone.
 test.use({ timezoneId: 'Europe/Helsinki' });
 
-async function openSeededPhone(backend, openPhone) {
-  await backend.seed();
-  return openPhone({ account: await backend.logIn('maya@pramble.test', 'pramble-test') });
-}
-
-function chooseSection(phone, name: string) {
-  return phone.page.getByRole('radio', { name }).click();
-}
+const MINUTE_MS = 60_000;
 
 test('event lists and notifications', async ({ backend, openPhone }) => {
-  const phone = await openSeededPhone(backend, openPhone);
+  const phone = await openPhone({ account: await logInToSeed(backend) });
   await phone.openTab('Events');
   await expect(phone.getText('Feed the ducks')).toBeVisible();
   await captureScreen(phone, 'events');
@@ -24,17 +19,17 @@ test('event lists and notifications', async ({ backend, openPhone }) => {
   await phone.pressButton('View');
   await expect(phone.getText('Walk cancelled')).toBeVisible();
   await captureScreen(phone, 'notifications');
-  await chooseSection(phone, 'Preferences');
+  await phone.chooseOption('Preferences');
   await captureScreen(phone, 'notification-preferences');
 
   await phone.pressButton('Back');
   await phone.updateSettings({ isOnline: false });
-  await chooseSection(phone, 'My events');
+  await phone.chooseOption('My events');
   await captureScreen(phone, 'events-own-offline');
 });
 
 test('event details', async ({ backend, openPhone }) => {
-  const phone = await openSeededPhone(backend, openPhone);
+  const phone = await openPhone({ account: await logInToSeed(backend) });
   const titles = {
     'event-going': 'Buggies and coffee',
     'event-full': 'Feed the ducks',
@@ -63,6 +58,7 @@ test('event editor', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'events-empty');
 
   await phone.pressButton('Host event');
+  await captureScreen(phone, 'event-editor');
   await phone.pressButton('Create event');
   await captureScreen(phone, 'event-editor-invalid');
 
@@ -110,25 +106,47 @@ test('event with the longest text', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'event-attendance-removed');
 });
 
+test('started and finished event', async ({ backend, openPhone }) => {
+  const [host, account] = await Promise.all(['Aino', 'Sam'].map(backend.createAccount));
+  const startsAt = new Date(Date.now() + 5 * MINUTE_MS).toISOString();
+  const event = await hostEvent(host, { startsAt, durationMin: 60 });
+  await joinEvent(account, event);
+  const phone = await openPhone({
+    account,
+    settings: { clockOffsetMs: 10 * MINUTE_MS },
+    initialUrl: `pramble://events/${event.id}`,
+  });
+  await expect(phone.getText('This event has started.')).toBeVisible();
+  await captureScreen(phone, 'event-in-progress');
+
+  await phone.updateSettings({ clockOffsetMs: 90 * MINUTE_MS });
+  await phone.openLink(`pramble://events/${event.id}`);
+  await expect(phone.getText('This event has finished.')).toBeVisible();
+  await captureScreen(phone, 'event-finished');
+});
+
 test('event loading, error, removed and empty states', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
-  const heldRoutes = [];
-  await phone.page.route(/\/events\?/, route => heldRoutes.push(route));
+  const resumeRequests = await stallRequests(phone, /^\/events/);
   await phone.openTab('Events');
   await captureScreen(phone, 'events-loading');
 
-  await Promise.all(heldRoutes.map(route => route.abort()));
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen(phone, 'events-error');
+  const eventId = crypto.randomUUID();
+  await phone.openLink(`pramble://events/${eventId}`);
+  await captureScreen(phone, 'event-loading');
+
+  await resumeRequests();
+  await expect(phone.getText('This event is no longer available.')).toBeVisible();
+  await captureScreen(phone, 'event-removed');
+
+  await failRequests(phone, /^\/events/);
+  await phone.openLink(`pramble://events/${crypto.randomUUID()}`);
+  await expect(phone.getText('That didn’t load')).toBeVisible();
+  await captureScreen(phone, 'event-error');
 
   await phone.openLink('pramble://notifications');
   await expect(phone.getText('All quiet')).toBeVisible();
   await captureScreen(phone, 'notifications-empty');
-
-  const eventId = crypto.randomUUID();
-  await phone.openLink(`pramble://events/${eventId}`);
-  await expect(phone.getText('This event is no longer available.')).toBeVisible();
-  await captureScreen(phone, 'event-removed');
 
   await phone.page.goto(`${backend.apiUrl}/e/${eventId}`);
   await phone.page.screenshot({ path: 'screenshots/event-share-page.large.light.png' });

@@ -42,6 +42,7 @@ export async function launchPhone(page: Page, apiUrl: string, options: PhoneOpti
     pressButton: (name: string | RegExp) =>
       page.getByRole('button', { name, exact: true }).last().click(),
     openTab: (name: string) => page.getByRole('tab', { name }).click(),
+    chooseOption: (name: string) => page.getByRole('radio', { name }).click(),
     fillField: (name: string, text: string) =>
       page.getByRole('textbox', { name, exact: true }).fill(text),
     /** Presses the control that opens a picker, then picks the files. */
