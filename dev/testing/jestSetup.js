@@ -1,6 +1,6 @@
 require('@testing-library/react-native/dont-cleanup-after-each');
 const { notifyManager } = require('@tanstack/react-query');
-const { act, cleanup, configure } = require('@testing-library/react-native');
+const { act, cleanupAsync, configure } = require('@testing-library/react-native');
 
 require('@shopify/flash-list/jestSetup');
 require('react-native-reanimated').setUpTests();
@@ -13,4 +13,4 @@ notifyManager.setNotifyFunction(notify => act(notify));
 
 // The automatic cleanup yields to the event loop before it unmounts, which lets pending timers,
 // such as the tab navigator's, update the screens outside act.
-afterEach(() => cleanup());
+afterEach(cleanupAsync);
