@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 import { createStylesHook, useTheme } from '../../styles/theme';
 import { radius } from '../../styles/tokens';
@@ -7,14 +7,19 @@ import { Icon, type IconName } from './Icon';
 
 const WIDTH = 196;
 const HEIGHT = 136;
+/** In a shorter window, the full size would push the action under it off the screen. */
+const COMPACT_WINDOW_HEIGHT = 640;
+const COMPACT_SCALE = 0.7;
 
 /** A small landscape with an icon standing on the hill. */
 export function Illustration({ icon }: { icon: IconName }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const scale = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? COMPACT_SCALE : 1;
+  const size = { width: WIDTH * scale, height: HEIGHT * scale };
   return (
-    <View aria-hidden style={styles.frame}>
-      <Svg width={WIDTH} height={HEIGHT}>
+    <View aria-hidden style={[styles.frame, size]}>
+      <Svg {...size} viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Circle cx={148} cy={38} r={15} fill={colors.illustrationSun} />
         <Path d="M0 80C38 56 72 68 104 84s62 6 92-12v64H0z" fill={colors.illustrationFarHill} />
         <Path d="M0 112c56-20 128-20 196 0v24H0z" fill={colors.illustrationNearHill} />
@@ -24,7 +29,7 @@ export function Illustration({ icon }: { icon: IconName }): ReactElement {
         <Circle cx={163} cy={85} r={10} fill={colors.illustrationFoliage} />
       </Svg>
       <View style={styles.icon}>
-        <Icon name={icon} size={56} color="illustrationFigure" />
+        <Icon name={icon} size={56 * scale} color="illustrationFigure" />
       </View>
     </View>
   );
@@ -32,12 +37,10 @@ export function Illustration({ icon }: { icon: IconName }): ReactElement {
 
 const useStyles = createStylesHook(colors => ({
   frame: {
-    width: WIDTH,
-    height: HEIGHT,
     alignSelf: 'center',
     borderRadius: radius.pill,
     overflow: 'hidden',
     backgroundColor: colors.illustrationSky,
   },
-  icon: { position: 'absolute', top: 45, left: 0, right: 0, alignItems: 'center' },
+  icon: { position: 'absolute', top: '33%', left: 0, right: 0, alignItems: 'center' },
 }));

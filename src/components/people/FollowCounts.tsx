@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useProfileQuery, type FollowRelation } from '../../api/people';
-import { spacing, touchTarget } from '../../styles/tokens';
+import { touchTarget } from '../../styles/tokens';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -29,7 +29,7 @@ export function FollowCounts({ userId }: { userId: string }): ReactElement {
   }
 
   return (
-    <Row isWrapping gap="md" style={styles.counts}>
+    <Row isWrapping gap="lg" style={styles.counts}>
       {renderCount('followers', followerCount, followerCount === 1 ? 'follower' : 'followers')}
       {renderCount('following', followingCount, 'following')}
     </Row>
@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   count: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
     minHeight: touchTarget.standard,
   },
 });

@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import ActionSheet, { ScrollView, type ActionSheetRef } from 'react-native-actions-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStylesHook, useTheme } from '../../../styles/theme';
 import { radius, spacing } from '../../../styles/tokens';
 import { Text } from '../Text';
@@ -20,8 +21,8 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
   const styles = useStyles();
   const { colors } = useTheme();
   const isMotionReduced = useReducedMotion();
-  // The library measures the window once, so a resized window needs a new sheet.
-  const { width: windowWidth } = useWindowDimensions();
+  // The library measures the window and its insets once, so a change needs a new sheet.
+  const layoutKey = `${useWindowDimensions().width}/${useSafeAreaInsets().top}`;
   const sheetRef = useRef<ActionSheetRef>(null);
   const isShownRef = useRef(false);
 
@@ -34,7 +35,7 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
     } else if (isShownRef.current) {
       sheetRef.current?.hide();
     }
-  }, [isOpen, windowWidth]);
+  }, [isOpen, layoutKey]);
 
   function handleClose() {
     isShownRef.current = false;
@@ -43,7 +44,7 @@ export function Sheet({ isOpen, onClose, title, children, footer }: SheetProps):
 
   return (
     <ActionSheet
-      key={windowWidth}
+      key={layoutKey}
       ref={sheetRef}
       onClose={handleClose}
       gestureEnabled
