@@ -24,7 +24,7 @@ CREATE TABLE events (
 );
 CREATE INDEX events_meet_point_index ON events USING gist (meet_point) WHERE NOT hidden;
 CREATE INDEX events_start_index ON events (starts_at, id) WHERE NOT hidden;
-CREATE INDEX events_host_index ON events (host_id, starts_at);
+CREATE INDEX events_host_index ON events (host_id);
 CREATE INDEX events_route_index ON events (route_id) WHERE route_id IS NOT NULL;
 
 CREATE FUNCTION is_event_active(event events) RETURNS boolean LANGUAGE sql STABLE

@@ -1,4 +1,3 @@
-import compression from 'compression';
 import cors, { type CorsOptions } from 'cors';
 import express, { type Express } from 'express';
 import helmet from 'helmet';
@@ -26,7 +25,6 @@ export function createApp(dependencies: Dependencies, options: AppOptions = {}):
   if (options.cors) {
     app.use(cors(options.cors));
   }
-  app.use(compression());
   app.use(createRouter(operations, dependencies, options.onResponse));
   app.use(() => {
     throw createNotFoundError('page');

@@ -12,7 +12,7 @@ export interface Dependencies {
   config: Config;
   logger: Logger;
   database: Database;
-  /** For prepared statements and libraries; other queries use `database`. */
+  /** For libraries; queries use `database`. */
   pool: Pool;
   jobQueue: JobQueue;
   mailer: Mailer;

@@ -1,11 +1,14 @@
 import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { DB } from './generated/schema.js';
+import { nameMarkedStatements } from './preparedStatements.js';
 
 /** A connection pool or a transaction. Queries name tables and columns in camelCase. */
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// A new connection has to load PostGIS and plan its prepared statements again.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
 
 /** Runs `callback` on one connection. A failure to connect names its cause and the fix. */
 export async function withClient<Result>(
@@ -38,6 +41,7 @@ export function createPool(
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     // Without probes, a query to a host that lost power would hold its connection for ever.
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
@@ -53,7 +57,7 @@ export function createPool(
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: nameMarkedStatements(pool) }),
     plugins: [new CamelCasePlugin()],
   });
 }

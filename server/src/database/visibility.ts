@@ -3,11 +3,12 @@
  * filters with these predicates. `table` is the table's name or alias in the calling query.
  */
 import { sql, type RawBuilder } from 'kysely';
+import type { Operand } from './compileOnce.js';
 
 type Predicate = RawBuilder<boolean>;
 
 // Uncorrelated subqueries: PostgreSQL hashes each once and keeps the outer query's index order.
-function selectBlockedUserIds(viewerId: string) {
+function selectBlockedUserIds(viewerId: Operand<string>) {
   return sql`
     SELECT blocked_id FROM blocks WHERE blocker_id = ${viewerId}
     UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ${viewerId}`;
@@ -24,7 +25,7 @@ export function isUserVisible(viewerId: string, userIdColumn = 'users.id'): Pred
 }
 
 /** As isUserVisible, for content that outlives a deleted account as "Former member". */
-function isContributorVisible(viewerId: string, userIdColumn: string): Predicate {
+function isContributorVisible(viewerId: Operand<string>, userIdColumn: string): Predicate {
   const userId = sql.ref(userIdColumn);
   return sql`(${userId} IS NULL OR ${userId} NOT IN (
     SELECT id FROM users WHERE NOT is_active AND hidden
@@ -38,7 +39,7 @@ export function isWalkVisible(viewerId: string, table = 'walks'): Predicate {
 }
 
 /** A route's track is empty while its owner's home location masks all of it. */
-export function isRouteVisible(viewerId: string, table = 'routes'): Predicate {
+export function isRouteVisible(viewerId: Operand<string>, table = 'routes'): Predicate {
   return sql`(${isNotHidden(table)} AND ${sql.ref(`${table}.polyline`)} <> ''
     AND ${isContributorVisible(viewerId, `${table}.ownerId`)})`;
 }

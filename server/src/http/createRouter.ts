@@ -4,6 +4,7 @@ import { limits } from '../limits.js';
 import { createAuthentication } from '../middleware/authentication.js';
 import type { Operation } from './defineOperation.js';
 import { createTooLargeError } from './errors.js';
+import { sendJson } from './sendJson.js';
 
 /** Observes each JSON response before it is sent. Tests check it against the schema. */
 export type ResponseListener = (operation: Operation, body: unknown) => void;
@@ -39,8 +40,7 @@ export function createRouter(
       const body = await operation.execute(dependencies, request, response);
       if (operation.response) {
         onResponse?.(operation, body);
-        response.set('Cache-Control', 'no-store');
-        response.status(operation.status ?? 200).json(body);
+        sendJson(response.status(operation.status ?? 200), body);
       } else if (!operation.responseContentType) {
         response.status(204).end();
       }

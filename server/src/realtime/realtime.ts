@@ -4,7 +4,7 @@ import type { CorsOptions } from 'cors';
 import pLimit from 'p-limit';
 import { Server } from 'socket.io';
 import type { Dependencies } from '../dependencies.js';
-import { authenticateAccessToken } from '../resources/auth/accessTokens.js';
+import { createTokenAuthenticator } from '../resources/auth/accessTokens.js';
 import { createAdapterPool } from './adapterPool.js';
 import { deliverMessage, disconnectUnauthenticated } from './delivery.js';
 import { handleSubscriptions } from './subscriptions.js';
@@ -38,9 +38,10 @@ const SESSION_CHECK_INTERVAL_MS = 2000;
 const MAX_CLIENT_MESSAGE_BYTES = 10_000;
 
 function authenticateSockets(io: SocketServer, dependencies: RealtimeDependencies): void {
+  const authenticateToken = createTokenAuthenticator(dependencies);
   io.use(async (socket, next) => {
     try {
-      const session = await authenticateAccessToken(dependencies, socket.handshake.auth.token);
+      const session = await authenticateToken(socket.handshake.auth.token);
       if (!session) {
         next(new Error('unauthorized'));
         return;

@@ -1,8 +1,10 @@
+import DataLoader from 'dataloader';
 import jwt from 'jsonwebtoken';
 import { sql } from 'kysely';
-import type { Pool } from 'pg';
 import type { Config } from '../../config.js';
+import { compileOnce, type Operands } from '../../database/compileOnce.js';
 import type { Database } from '../../database/connection.js';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
@@ -30,37 +32,44 @@ function verifyAccessToken(config: Config, accessToken: string): Session | null 
   }
 }
 
-/** Runs on every request, so it is a prepared statement, which PostgreSQL plans once. */
-async function isSessionActive(pool: Pool, sessionId: string): Promise<boolean> {
-  const { rowCount } = await pool.query({
-    name: 'is-session-active',
-    text: `SELECT FROM sessions JOIN users ON users.id = sessions.user_id
-           WHERE sessions.id = $1 AND users.is_active`,
-    values: [sessionId],
-  });
-  return rowCount === 1;
-}
+const listActiveSessions = compileOnce(
+  (database, { sessionIds }: Operands<{ sessionIds: readonly string[] }>) =>
+    database
+      .selectFrom('sessions')
+      .innerJoin('users', 'users.id', 'sessions.userId')
+      .select('sessions.id')
+      // The subquery hides the array's length from the planner, which then reuses one plan.
+      .where(sql<boolean>`sessions.id = ANY ((SELECT ${sessionIds}::uuid[])::uuid[])`)
+      .where('users.isActive', 'is', true)
+      .modifyEnd(asPreparedStatement),
+);
 
-/** As isSessionActive, for many sessions in one query. */
+/** Leaves out revoked sessions, and those of hidden or deleted users. */
 export async function filterActiveSessionIds(
   database: Database,
-  sessionIds: string[],
+  sessionIds: readonly string[],
 ): Promise<Set<string>> {
-  const sessions = await database
-    .selectFrom('sessions')
-    .innerJoin('users', 'users.id', 'sessions.userId')
-    .select('sessions.id')
-    .where(sql<boolean>`sessions.id = ANY (${sessionIds})`)
-    .where('users.isActive', '=', true)
-    .execute();
+  const sessions = await listActiveSessions(database, { sessionIds });
   return new Set(sessions.map(({ id }) => id));
 }
 
-/** Returns null for an invalid or expired token, a revoked session, or a hidden or deleted user. */
-export async function authenticateAccessToken(
-  { config, pool }: Pick<Dependencies, 'config' | 'pool'>,
-  accessToken: string,
-): Promise<Session | null> {
-  const session = verifyAccessToken(config, accessToken);
-  return session && (await isSessionActive(pool, session.sessionId)) ? session : null;
+/**
+ * The returned function gives null for an invalid or expired token, or an inactive session. Tokens
+ * that arrive in one turn of the event loop share a query, which starts after all of them arrived.
+ */
+export function createTokenAuthenticator({
+  config,
+  database,
+}: Pick<Dependencies, 'config' | 'database'>): (accessToken: string) => Promise<Session | null> {
+  const isActiveLoader = new DataLoader<string, boolean>(
+    async sessionIds => {
+      const activeSessionIds = await filterActiveSessionIds(database, sessionIds);
+      return sessionIds.map(sessionId => activeSessionIds.has(sessionId));
+    },
+    { cache: false, batchScheduleFn: callback => setImmediate(callback) },
+  );
+  return async accessToken => {
+    const session = verifyAccessToken(config, accessToken);
+    return session && (await isActiveLoader.load(session.sessionId)) ? session : null;
+  };
 }

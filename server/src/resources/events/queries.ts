@@ -2,6 +2,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import type { Database } from '../../database/connection.js';
 import { toGeography } from '../../database/expressions.js';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import { isRouteVisible, isUserVisible } from '../../database/visibility.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { createNotFoundError } from '../../http/errors.js';
@@ -32,6 +33,7 @@ async function listEvents(
     .orderBy('startsAt')
     .orderBy('id')
     .limit(limit + 1)
+    .modifyEnd(asPreparedStatement)
     .execute();
   return toPage(rows, limit, row => [row.startsAt, row.id], toEventSummary);
 }

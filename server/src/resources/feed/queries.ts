@@ -1,4 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
+import type { Operand } from '../../database/compileOnce.js';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import { isPostVisible, isUserVisible } from '../../database/visibility.js';
 import type { Coordinate } from '../../geometry/track.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
@@ -33,7 +35,7 @@ export function createFollowingSource(viewerId: string): FeedSource {
 export function createNearbySource({ lat, lng }: Coordinate): FeedSource {
   return {
     column: 'posts.gridCell',
-    keys: sql`SELECT * FROM list_grid_cells(${lat}, ${lng}, ${NEARBY_RADIUS_KM})`,
+    keys: sql`SELECT * FROM list_grid_cells(${lat}, ${lng}, ${sql.lit(NEARBY_RADIUS_KM)})`,
   };
 }
 
@@ -48,7 +50,7 @@ function selectNewestPostIds(
   cursor: TimePageQuery['cursor'],
   rowCount: number,
 ) {
-  const selectPostsOfKey = (countPerKey: number) => sql`
+  const selectPostsOfKey = (countPerKey: Operand<number>) => sql`
     SELECT posts.created_at, posts.id FROM posts
     WHERE ${sql.ref(column)} = source.key AND ${isPostVisible(viewerId)}
       AND ${isAfterCursor(['posts.createdAt', 'posts.id'], 'desc', cursor)}
@@ -56,7 +58,7 @@ function selectNewestPostIds(
   return sql`
     SELECT candidate.id
     FROM (
-      SELECT source.key FROM (${keys}) AS source (key), LATERAL (${selectPostsOfKey(1)}) AS newest
+      SELECT source.key FROM (${keys}) AS source (key), LATERAL (${selectPostsOfKey(sql.lit(1))}) AS newest
       ORDER BY newest.created_at DESC, newest.id DESC LIMIT ${rowCount}
     ) AS source, LATERAL (${selectPostsOfKey(rowCount)}) AS candidate
     ORDER BY candidate.created_at DESC, candidate.id DESC LIMIT ${rowCount}`;
@@ -72,6 +74,7 @@ export async function listPosts(
     .where(sql<boolean>`posts.id = ANY (ARRAY(${postIds}))`)
     .orderBy('posts.createdAt', 'desc')
     .orderBy('posts.id', 'desc')
+    .modifyEnd(asPreparedStatement)
     .execute();
   return toPage(
     rows,

@@ -1,4 +1,5 @@
 import type { InferResult } from 'kysely';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import { isReviewVisible } from '../../database/visibility.js';
 import type { Viewer, ViewerContext } from '../../http/defineOperation.js';
 import { isAfterCursor, toPage, type Page, type TimePageQuery } from '../../schemas/pagination.js';
@@ -38,6 +39,7 @@ export async function findOwnReview(
 ): Promise<Review | null> {
   const row = await selectVisibleReviews(context, routeId)
     .where('authorId', '=', context.viewerId)
+    .modifyEnd(asPreparedStatement)
     .executeTakeFirst();
   return row ? toReview(row, context) : null;
 }
@@ -53,6 +55,7 @@ export async function listReviews(
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
     .limit(limit + 1)
+    .modifyEnd(asPreparedStatement)
     .execute();
   return toPage(
     rows,

@@ -1,3 +1,4 @@
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import { defineOperation } from '../../http/defineOperation.js';
 import { idParamsSchema } from '../../schemas/common.js';
 import { timePageQuerySchema } from '../../schemas/pagination.js';
@@ -19,6 +20,7 @@ export const reviewOperations = [
       const { database, viewerId, params, query } = context;
       await selectVisibleRoute(database, viewerId, params.id)
         .select('id')
+        .modifyEnd(asPreparedStatement)
         .executeTakeFirstOrThrow(createRouteNotFoundError);
       return listReviews(context, params.id, query);
     },

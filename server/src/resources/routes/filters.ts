@@ -1,5 +1,6 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
+import type { Operands } from '../../database/compileOnce.js';
 import { toSubstringPattern } from '../../database/expressions.js';
 import { isRouteVisible } from '../../database/visibility.js';
 import { limits } from '../../limits.js';
@@ -33,24 +34,36 @@ function matchesSearchText(searchText: string): RawBuilder<boolean> {
   return sql`${sql.join(conditions, sql` AND `)}`;
 }
 
-/** The SQL text is the same for every combination of filters, so that it can be prepared once. */
-function matchesAttributes(filters: RouteFilters): RawBuilder<boolean> {
-  const { difficulty = [], surface = [], facilities = [] } = filters;
-  const { minDistanceM = 0, maxDistanceM = limits.walkDistanceM.max } = filters;
-  return sql`
-    routes.shared_distance_m BETWEEN ${minDistanceM} AND ${maxDistanceM}
-    AND routes.difficulty = ANY (${difficulty.length > 0 ? difficulty : difficultySchema.options})
-    AND routes.surface = ANY (${surface.length > 0 ? surface : surfaceSchema.options})
-    AND (routes.has_buggy_badge OR NOT ${filters.buggy ?? false})
-    AND (routes.step_free OR NOT ${filters.stepFree ?? false})
-    AND routes.facilities @> ${facilities}`;
+/** An absent filter becomes a value that accepts every route, so that the SQL text never varies. */
+export function toFilterValues(viewerId: string, filters: RouteFilters) {
+  return {
+    viewerId,
+    difficulties: filters.difficulty?.length ? filters.difficulty : difficultySchema.options,
+    surfaces: filters.surface?.length ? filters.surface : surfaceSchema.options,
+    facilities: filters.facilities ?? [],
+    needsBuggyBadge: filters.buggy ?? false,
+    needsStepFree: filters.stepFree ?? false,
+    minDistanceM: filters.minDistanceM ?? 0,
+    maxDistanceM: filters.maxDistanceM ?? limits.walkDistanceM.max,
+  };
 }
 
+export type FilterValues = ReturnType<typeof toFilterValues>;
+
 /** The `routes` row is visible to the viewer and passes every filter. */
-export function matchesFilters(viewerId: string, filters: RouteFilters): RawBuilder<boolean> {
+export function matchesFilters(
+  values: Operands<FilterValues>,
+  searchText?: string,
+): RawBuilder<boolean> {
   // Given the separate conditions, the planner multiplies their selectivities, expects one row,
   // and sorts the whole area instead of reading the index in order. coalesce hides them from it.
-  return sql`${isRouteVisible(viewerId)}
-    AND coalesce(${matchesAttributes(filters)}, false)
-    AND ${filters.q ? matchesSearchText(filters.q) : sql`true`}`;
+  return sql`${isRouteVisible(values.viewerId)}
+    AND routes.shared_distance_m BETWEEN ${values.minDistanceM} AND ${values.maxDistanceM}
+    AND coalesce(
+      routes.difficulty = ANY (${values.difficulties})
+      AND routes.surface = ANY (${values.surfaces})
+      AND (routes.has_buggy_badge OR NOT ${values.needsBuggyBadge})
+      AND (routes.step_free OR NOT ${values.needsStepFree})
+      AND routes.facilities @> ${values.facilities}, false)
+    AND ${searchText ? matchesSearchText(searchText) : sql`true`}`;
 }

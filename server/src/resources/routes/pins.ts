@@ -1,9 +1,10 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { idSchema, latitudeSchema, longitudeSchema } from '../../schemas/common.js';
 import { createQueryNumberSchema } from '../../schemas/query.js';
-import { matchesFilters, routeFiltersSchema } from './filters.js';
+import { matchesFilters, routeFiltersSchema, toFilterValues } from './filters.js';
 
 const MAX_UNGROUPED_PIN_COUNT = 200;
 const MAX_GRID_SIDE = 16;
@@ -53,14 +54,15 @@ export async function listRoutePins(
   const matches = database
     .selectFrom('routes')
     .where(
-      sql<boolean>`routes.start_position <@
-        box(project_to_mercator(${south}, ${west}), project_to_mercator(${north}, ${east}))`,
+      sql<boolean>`routes.start_position <@ (SELECT
+        box(project_to_mercator(${south}, ${west}), project_to_mercator(${north}, ${east})))`,
     )
-    .where(matchesFilters(viewerId, search));
+    .where(matchesFilters(toFilterValues(viewerId, search), search.q));
 
   const pins = await matches
     .select(['id', 'startLat as lat', 'startLng as lng', sql.lit(1).as('count'), 'hasBuggyBadge'])
-    .limit(MAX_UNGROUPED_PIN_COUNT + 1)
+    .limit(sql.lit(MAX_UNGROUPED_PIN_COUNT + 1))
+    .modifyEnd(search.q ? sql`` : asPreparedStatement)
     .execute();
   if (pins.length <= MAX_UNGROUPED_PIN_COUNT) {
     return pins;

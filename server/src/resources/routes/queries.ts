@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { selectAccessibilityReport } from '../../accessibility/reports.js';
 import type { Database } from '../../database/connection.js';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import { isReviewVisible, isRouteVisible } from '../../database/visibility.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { createNotFoundError } from '../../http/errors.js';
@@ -44,7 +45,7 @@ function getRouteRow({ database, viewerId }: ViewerContext, routeId: string) {
     .where(isReviewVisible(viewerId))
     .orderBy('createdAt', 'desc')
     .orderBy('id', 'desc')
-    .limit(MAX_REVIEW_PHOTO_COUNT);
+    .limit(sql.lit(MAX_REVIEW_PHOTO_COUNT));
   return selectVisibleRoute(database, viewerId, routeId)
     .select([
       selectRouteSummary(viewerId).as('summary'),
@@ -60,6 +61,7 @@ function getRouteRow({ database, viewerId }: ViewerContext, routeId: string) {
       'createdAt',
     ])
     .$narrowType<{ tagCounts: Route['tagCounts'] }>()
+    .modifyEnd(asPreparedStatement)
     .executeTakeFirstOrThrow(createRouteNotFoundError);
 }
 

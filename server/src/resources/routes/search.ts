@@ -1,12 +1,19 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { executePrepared } from '../../database/executePrepared.js';
+import { compileOnce, type Operands } from '../../database/compileOnce.js';
+import type { Database } from '../../database/connection.js';
+import { asPreparedStatement } from '../../database/preparedStatements.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
 import { limits } from '../../limits.js';
 import { idSchema } from '../../schemas/common.js';
 import { createPageQuerySchema, toPage } from '../../schemas/pagination.js';
 import { coordinateQuerySchema, createQueryNumberSchema } from '../../schemas/query.js';
-import { matchesFilters, routeFiltersSchema } from './filters.js';
+import {
+  matchesFilters,
+  routeFiltersSchema,
+  toFilterValues,
+  type FilterValues,
+} from './filters.js';
 import { routeSummarySchema, selectRouteSummary } from './summary.js';
 
 const NIL_ID = '00000000-0000-0000-0000-000000000000';
@@ -36,14 +43,21 @@ export const routeSearchPageSchema = z
 type RouteSearch = z.infer<typeof routeSearchSchema>;
 type RouteSearchPage = z.infer<typeof routeSearchPageSchema>;
 
-async function searchWithinRadius(
-  { database, pool, viewerId }: ViewerContext,
-  search: RouteSearch,
-  radiusM: number,
-): Promise<RouteSearchPage> {
-  const { lat, lng, limit, cursor: [lastDistance, lastId] = [0, NIL_ID] } = search;
-  const origin = sql`(SELECT project_to_mercator(${lat}, ${lng}))`;
-  const projectedRadius = radiusM / Math.cos((lat * Math.PI) / 180);
+type SearchValues = FilterValues & {
+  lat: number;
+  lng: number;
+  projectedRadius: number;
+  lastDistance: number;
+  lastId: string;
+  rowCount: number;
+};
+
+function selectNearestRoutes(
+  database: Database,
+  values: Operands<SearchValues>,
+  searchText?: string,
+) {
+  const origin = sql`(SELECT project_to_mercator(${values.lat}, ${values.lng}))`;
   const distance = sql<number>`routes.start_position <-> ${origin}`;
 
   // The index orders by distance alone. WITH TIES keeps every route that shares the last start, so
@@ -51,21 +65,43 @@ async function searchWithinRadius(
   const nearestRoutes = database
     .selectFrom('routes')
     .select(['id', distance.as('distance')])
-    .where(sql<boolean>`routes.start_position <@ circle(${origin}, ${projectedRadius})`)
-    .where(sql<boolean>`(${distance}, routes.id) > (${lastDistance}, ${lastId})`)
-    .where(matchesFilters(viewerId, search))
+    .where(sql<boolean>`routes.start_position <@ circle(${origin}, ${values.projectedRadius})`)
+    .where(sql<boolean>`(${distance}, routes.id) > (${values.lastDistance}, ${values.lastId})`)
+    .where(matchesFilters(values, searchText))
     .orderBy('distance')
-    .fetch(limit + 1, 'with ties');
-  const query = database
+    .modifyEnd(sql`FETCH FIRST ${values.rowCount} ROWS WITH TIES`);
+  return database
     .selectFrom(nearestRoutes.as('nearest'))
     .innerJoin('routes', 'routes.id', 'nearest.id')
-    .select([selectRouteSummary(viewerId).as('summary'), 'distance'])
+    .select([selectRouteSummary(values.viewerId).as('summary'), 'distance'])
     .orderBy('distance')
     .orderBy('nearest.id')
-    .limit(limit + 1);
+    .limit(values.rowCount);
+}
 
+const listNearestRoutes = compileOnce((database, values: Operands<SearchValues>) =>
+  selectNearestRoutes(database, values).modifyEnd(asPreparedStatement),
+);
+
+async function searchWithinRadius(
+  { database, viewerId }: ViewerContext,
+  search: RouteSearch,
+  radiusM: number,
+): Promise<RouteSearchPage> {
+  const { lat, lng, limit, cursor: [lastDistance, lastId] = [0, NIL_ID] } = search;
+  const values: SearchValues = {
+    ...toFilterValues(viewerId, search),
+    lat,
+    lng,
+    projectedRadius: radiusM / Math.cos((lat * Math.PI) / 180),
+    lastDistance,
+    lastId,
+    rowCount: limit + 1,
+  };
   // Search text is planned each time: a rare word is found faster through the trigram index.
-  const rows = await (search.q ? query.execute() : executePrepared(pool, query));
+  const rows = await (search.q
+    ? selectNearestRoutes(database, values, search.q).execute()
+    : listNearestRoutes(database, values));
   const page = toPage(
     rows,
     limit,

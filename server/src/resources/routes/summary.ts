@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { mappedObstaclesSchema } from '../../accessibility/schemas.js';
+import type { Operand } from '../../database/compileOnce.js';
 import {
   difficultySchema,
   idSchema,
@@ -37,7 +38,7 @@ export const routeSummarySchema = z
 export type RouteSummary = z.infer<typeof routeSummarySchema>;
 
 /** The summary of the calling query's `routes` row. The caller checks that the row is visible. */
-export function selectRouteSummary(viewerId: string): RawBuilder<RouteSummary> {
+export function selectRouteSummary(viewerId: Operand<string>): RawBuilder<RouteSummary> {
   return sql`json_build_object(
     'id', routes.id,
     'name', routes.name,
