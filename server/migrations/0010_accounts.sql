@@ -1,6 +1,7 @@
 -- Timestamps have millisecond precision, so that a JavaScript Date is an exact pagination key.
 
 CREATE EXTENSION IF NOT EXISTS postgis;
+CREATE EXTENSION IF NOT EXISTS btree_gist;
 CREATE EXTENSION IF NOT EXISTS pg_trgm;
 CREATE EXTENSION IF NOT EXISTS unaccent;
 

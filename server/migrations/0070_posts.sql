@@ -41,6 +41,8 @@ CREATE TABLE posts (
 CREATE INDEX posts_author_index ON posts (author_id, created_at DESC, id DESC) INCLUDE (hidden);
 CREATE INDEX posts_grid_cell_index ON posts (grid_cell, created_at DESC, id DESC)
 INCLUDE (author_id) WHERE NOT hidden;
+CREATE INDEX posts_newest_index ON posts (created_at DESC, id DESC)
+INCLUDE (author_id, grid_cell) WHERE NOT hidden;
 CREATE INDEX posts_walk_index ON posts (walk_id) WHERE walk_id IS NOT NULL;
 CREATE INDEX posts_route_index ON posts (route_id) WHERE route_id IS NOT NULL;
 

@@ -22,7 +22,7 @@ CREATE TABLE events (
   created_at timestamptz(3) NOT NULL DEFAULT now(),
   updated_at timestamptz(3) NOT NULL DEFAULT now()
 );
-CREATE INDEX events_meet_point_index ON events USING gist (meet_point) WHERE NOT hidden;
+CREATE INDEX events_meet_point_index ON events USING gist (meet_point, starts_at) WHERE NOT hidden;
 CREATE INDEX events_start_index ON events (starts_at, id) WHERE NOT hidden;
 CREATE INDEX events_host_index ON events (host_id);
 CREATE INDEX events_route_index ON events (route_id) WHERE route_id IS NOT NULL;

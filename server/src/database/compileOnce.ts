@@ -12,6 +12,7 @@ class Placeholder {
 /**
  * For the busiest queries, where building the SQL text costs as much as running it. `buildQuery`
  * runs once, with a placeholder for each of the values, so every call must pass the same names.
+ * Result columns are not converted to camelCase: give them single-word aliases.
  */
 export function compileOnce<Values extends Record<string, unknown>, Row>(
   buildQuery: (database: Database, operands: Operands<Values>) => Compilable<Row>,
@@ -25,7 +26,7 @@ export function compileOnce<Values extends Record<string, unknown>, Row>(
     const parameters = query.parameters.map(parameter =>
       parameter instanceof Placeholder ? values[parameter.name] : parameter,
     );
-    const { rows } = await database.executeQuery<Row>({ ...query, parameters });
+    const { rows } = await database.withoutPlugins().executeQuery<Row>({ ...query, parameters });
     return rows;
   };
 }

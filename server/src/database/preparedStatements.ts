@@ -1,5 +1,6 @@
-import { sql, type PostgresPool, type PostgresPoolClient } from 'kysely';
+import { sql, type PostgresPool, type PostgresPoolClient, type RawBuilder } from 'kysely';
 import type { Pool } from 'pg';
+import type { Operand } from './compileOnce.js';
 
 const MARKER = '/* prepared */';
 
@@ -8,6 +9,17 @@ const MARKER = '/* prepared */';
  * after five executions. Every connection keeps each distinct SQL text, so input must not vary it.
  */
 export const asPreparedStatement = sql.raw(MARKER);
+
+/**
+ * PostgreSQL keeps planning a prepared statement when knowing its values gives a lower estimated
+ * cost. A subquery's result is unknown to the planner, so both estimates are the same.
+ */
+export function hideFromPlanner<Value>(
+  value: Operand<Value>,
+  type: 'integer' | 'text' | 'text[]' | 'uuid[]',
+): RawBuilder<Value> {
+  return sql`(SELECT ${value}::${sql.raw(type)})::${sql.raw(type)}`;
+}
 
 /** Adapts `pool` for Kysely, which never names a statement. node-postgres prepares named ones. */
 export function nameMarkedStatements(pool: Pool): PostgresPool {

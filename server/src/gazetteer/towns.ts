@@ -16,9 +16,25 @@ export interface Town extends Place {
   regionKey: string;
 }
 
+interface TownEntry {
+  key: string;
+  town: Town;
+  isAlias: boolean;
+}
+
+function groupEntries(entries: TownEntry[], getGroupKey: (entry: TownEntry) => string) {
+  const groups = new Map<string, TownEntry[]>();
+  for (const entry of entries) {
+    const group = groups.get(getGroupKey(entry)) ?? [];
+    group.push(entry);
+    groups.set(getGroupKey(entry), group);
+  }
+  return groups;
+}
+
 function loadTowns() {
   const towns: Town[] = [];
-  const entries: { key: string; town: Town; isAlias: boolean }[] = [];
+  const entries: TownEntry[] = [];
   for (const line of readFileSync(TOWNS_FILE_URL, 'utf8').split('\n')) {
     if (line === '' || line.startsWith('#')) continue;
     const [name = '', county = '', nation = '', lat, lng, population, ...aliases] =
@@ -38,7 +54,12 @@ function loadTowns() {
       ...aliases.flatMap(listNameKeys).map(key => ({ key, town, isAlias: true })),
     );
   }
-  return { towns, entries, findNearest: indexPoints(towns) };
+  return {
+    towns,
+    entriesByKey: groupEntries(entries, ({ key }) => key),
+    entriesByInitial: groupEntries(entries, ({ key }) => key.charAt(0)),
+    findNearest: indexPoints(towns),
+  };
 }
 
 // The towns are held in memory and read on first use, so no database has to be filled with them.
@@ -56,8 +77,13 @@ export function searchTowns(keys: string[], typoKeys: string[] = []): (Town & Pl
     return !isAlias && typoKeySet.has(townKey) ? 'typo' : null;
   }
 
+  const { entriesByKey, entriesByInitial } = getTownIndex();
+  const candidates = new Set([
+    ...keys.flatMap(key => entriesByInitial.get(key.charAt(0)) ?? []),
+    ...typoKeys.flatMap(key => entriesByKey.get(key) ?? []),
+  ]);
   const matches: (Town & PlaceMatch)[] = [];
-  for (const { key, town, isAlias } of getTownIndex().entries) {
+  for (const { key, town, isAlias } of candidates) {
     const quality = getQuality(key, isAlias);
     if (quality) matches.push({ ...town, quality });
   }

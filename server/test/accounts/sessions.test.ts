@@ -17,6 +17,17 @@ function expireSessions(user) {
 }
 
 describe('an access token', () => {
+  test('is checked on its own among concurrent requests', async () => {
+    const [user, signedOutUser] = [await createUser(server), await createUser(server)];
+    await server.database.deleteFrom('sessions').where('userId', '=', signedOutUser.id).execute();
+
+    const responses = await Promise.all(
+      [user, signedOutUser, user, signedOutUser].map(({ api }) => api.get('/me')),
+    );
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 401, 200, 401]);
+  });
+
   test('lasts 15 minutes', async () => {
     const { iat, exp } = jwt.decode((await createUser(server)).accessToken);
 

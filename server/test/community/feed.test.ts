@@ -44,6 +44,18 @@ describe('the Following feed', () => {
     expect(ids).toEqual(listNewestFirst(posts));
   });
 
+  test('fills a page when newer posts by strangers separate the followed posts', async () => {
+    const viewer = await createUser(server);
+    const [author, stranger] = [await createFollowee(viewer), await createUser(server)];
+    const oldPost = await createPost(server, author, { createdAt: new Date('2026-01-01') });
+    await Promise.all(Array.from({ length: 30 }, () => createPost(server, stranger)));
+    const newPost = await createPost(server, author);
+
+    const { body } = await viewer.api.get('/feed').query({ tab: 'following', limit: 2 });
+
+    expect(body.items.map(post => post.id)).toEqual([newPost.id, oldPost.id]);
+  });
+
   test('continues past a page’s worth of hidden posts', async () => {
     const viewer = await createUser(server);
     const author = await createFollowee(viewer);

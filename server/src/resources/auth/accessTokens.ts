@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Config } from '../../config.js';
 import { compileOnce, type Operands } from '../../database/compileOnce.js';
 import type { Database } from '../../database/connection.js';
-import { asPreparedStatement } from '../../database/preparedStatements.js';
+import { asPreparedStatement, hideFromPlanner } from '../../database/preparedStatements.js';
 import type { Dependencies } from '../../dependencies.js';
 
 const ACCESS_TOKEN_LIFETIME_SECONDS = 15 * 60;
@@ -38,8 +38,7 @@ const listActiveSessions = compileOnce(
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
       .select('sessions.id')
-      // The subquery hides the array's length from the planner, which then reuses one plan.
-      .where(sql<boolean>`sessions.id = ANY ((SELECT ${sessionIds}::uuid[])::uuid[])`)
+      .where(sql<boolean>`sessions.id = ANY (${hideFromPlanner(sessionIds, 'uuid[]')})`)
       .where('users.isActive', 'is', true)
       .modifyEnd(asPreparedStatement),
 );

@@ -17,7 +17,7 @@ export const pinSearchSchema = z
     north: createQueryNumberSchema(latitudeSchema),
     ...routeFiltersSchema.shape,
   })
-  .refine(({ west, south, east, north }) => west < east && south < north, {
+  .refine(({ west, south, east, north }) => west <= east && south <= north, {
     path: ['west'],
     error: 'That map area is not valid.',
   });
