@@ -1,17 +1,19 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useRuntime } from '../context/RuntimeContext';
-import { useApi } from '../context/UserScopeContext';
+import { useApi, useUserScope } from '../context/UserScopeContext';
+import { forgetDeletionRequest } from '../runtime/forcedSignOut';
 import type { Schemas } from './types';
 
 /** Keeps the session's copy of the user current, for changes made on another phone. */
 export function useCurrentUserRefresh(): void {
-  const api = useApi();
+  const { api, storage } = useUserScope();
   const { session } = useRuntime();
   useQuery({
     queryKey: ['currentUser'],
     async queryFn({ signal }) {
       const user = await api.get('/me', { signal });
       await session.updateUser(user);
+      await forgetDeletionRequest(storage);
       return user;
     },
     // The user's email and home location stay in the keychain.

@@ -94,3 +94,15 @@ it('starts signed out when the keychain holds an unreadable secret', async () =>
 
   expect(scope).toBeNull();
 });
+
+it('tells a walker when a forced sign-out stops their recording', async () => {
+  const api = await startTestApi();
+  const settings = { notificationPermission: 'granted' };
+  const { device, runtime, scope } = await startTestRuntime(api, { settings });
+  scope.recorder.start(null);
+
+  await runtime.session.expire(scope.userId);
+  await runtime.synchronizeScope();
+
+  expect(device.services.push.shownMessages).toMatchObject([{ title: 'Recording has stopped' }]);
+});

@@ -4,6 +4,7 @@ import { createSession, type Session } from '../api/session';
 import { createTransport } from '../api/transport';
 import type { Services } from '../services';
 import { watchConnection, type ConnectionState } from './connection';
+import { completeForcedSignOut } from './forcedSignOut';
 import { watchIncomingLinks, type IncomingLinkState } from './incomingLinks';
 import { loadDevicePreferences, type DevicePreferences } from './preferences';
 import { createUserScope, type UserScope } from './userScope';
@@ -53,6 +54,9 @@ async function createAppRuntime(services: Services): Promise<AppRuntime> {
     }
     scopeStore.setState({ scope: null, error: null });
     await scope?.dispose().catch(services.crashReporter.reportError);
+    if (scope && session.store.getState().isExpired) {
+      await completeForcedSignOut(services, scope).catch(services.crashReporter.reportError);
+    }
     if (user) {
       const dependencies = { services, session, sendRequest, connectionStore };
       scopeStore.setState({ scope: await createUserScope(user, dependencies) });

@@ -1,4 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useUserScope } from '../../context/UserScopeContext';
 import { type Submission, useValidatedForm } from '../../hooks/useValidatedForm';
@@ -63,6 +64,13 @@ export function useSaveWalkForm(finishedWalk: FinishedWalk): SaveWalkForm {
     },
   });
   const liftDiscardGuard = useDiscardGuard(form.formState.isDirty || crop.isCropped);
+
+  // "A public spot" was said of the ends as they were. After a change, one may be the front door.
+  const { setValue } = form;
+  useEffect(() => {
+    setValue('isStartPublic', false);
+    setValue('isEndPublic', false);
+  }, [crop.range, setValue]);
 
   async function discardWalk() {
     const isConfirmed = await requestConfirmation({

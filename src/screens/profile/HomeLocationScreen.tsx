@@ -60,7 +60,19 @@ export function HomeLocationScreen({ navigation }: ScreenProps<'HomeLocation'>):
     }
   }
 
-  const submitForm = chosenHome ? () => mutate(chosenHome) : removeHome;
+  async function submitForm() {
+    const isConfirmed =
+      !savedHome ||
+      (await requestConfirmation({
+        title: 'Move your home location?',
+        message: 'Parts of your shared walks that pass your previous home may become visible.',
+        confirmLabel: 'Move',
+      }));
+    if (isConfirmed) {
+      mutate(chosenHome);
+    }
+  }
+
   return (
     <ScrollScreen
       title="Home location"

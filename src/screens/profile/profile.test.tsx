@@ -1,7 +1,8 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
 import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
+import { getAppRuntime } from '../../runtime/appRuntime';
 
 async function openProfile() {
   const api = await startTestApi();
@@ -117,6 +118,20 @@ describe('avatar', () => {
   });
 });
 
+it('warns that moving the home location uncovers the previous one', async () => {
+  const api = await startTestApi();
+  Object.assign(api.accounts.user, { homeLat: 51.5, homeLng: -3.1 });
+  await renderApp(api);
+  await openTab('Profile');
+  await pressButton(/Home location/);
+  await pressButton(/^Home: /);
+  await fillField('Address or postcode', 'belle');
+  await pressButton(/Belle Vue Park/);
+  await pressButton('Use this spot');
+  await pressButton('Save');
+  expect(await screen.findByText(/pass your previous home may become visible/)).toBeOnTheScreen();
+});
+
 describe('account deletion', () => {
   it("erases the user's local data", async () => {
     const { api, device } = await openProfile();
@@ -131,6 +146,33 @@ describe('account deletion', () => {
     api.failNext('DELETE /me', 'lostResponse');
     await confirmDeletion();
     expect(await screen.findByText('Your account has been deleted.')).toBeVisible();
+  });
+
+  async function requestDeletionWithoutAnswer() {
+    const { api, device } = await openProfile();
+    await device.services.files.writeText(`users/${api.accounts.user.id}/photo.jpg`, 'content');
+    api.failNext('DELETE /me', 'lostRequest');
+    api.failNext('DELETE /me', 'lostRequest');
+    await confirmDeletion();
+    await screen.findByText('Can’t reach Pramble. Check your connection and try again.');
+    return { api, device, runtime: await getAppRuntime(device.services) };
+  }
+
+  it('erases local data when the session ends after an unanswered request', async () => {
+    const { api, device, runtime } = await requestDeletionWithoutAnswer();
+
+    await act(() => runtime.session.expire(api.accounts.user.id));
+
+    await waitFor(() => expect(listUserEntries(api, device)).toEqual([]));
+  });
+
+  it('keeps local data when the account outlived an unanswered request', async () => {
+    const { api, device, runtime } = await requestDeletionWithoutAnswer();
+    await act(() => runtime.scopeStore.getState().scope.queryClient.refetchQueries());
+
+    await act(() => runtime.session.expire(api.accounts.user.id).then(runtime.synchronizeScope));
+
+    expect(listUserEntries(api, device)).toContainEqual(expect.stringContaining('photo.jpg'));
   });
 
   it('keeps the session when the server fails', async () => {

@@ -104,6 +104,18 @@ test('turns publishing off when cropping takes the walk under 500 m', async () =
   ).toBeDisabled();
 });
 
+test('withdraws “public spot” when undoing a crop moves the start back to the door', async () => {
+  await openSaveWalk();
+  await pressButton('Crop the start or end');
+  fireEvent(screen.getByLabelText('Walk start'), 'valueChange', 20);
+  await pressControl('switch', 'Publish as route');
+  await pressControl('switch', 'Starts at a public spot');
+
+  await pressButton('Undo crop');
+
+  expect(screen.getByRole('switch', { name: 'Starts at a public spot' })).not.toBeChecked();
+});
+
 test('sends the start that cropping removed, for masking', async () => {
   const { api } = await openSaveWalk();
   await pressButton('Crop the start or end');
