@@ -32,7 +32,12 @@ export function useBlockMutation(): UseMutationResult<undefined, Error, string> 
     mutationFn: blockedId => api.post('/blocks', { body: { blockedId } }),
     onSuccess(_response, blockedId) {
       removePostsAndComments(queryClient, blockedId);
-      // Any other query can hold the user's content too.
+      // Any other query can hold the user's content too. Only active ones refetch now, and the
+      // rest would show it offline.
+      queryClient.removeQueries({
+        type: 'inactive',
+        predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(blockedId),
+      });
       void queryClient.invalidateQueries();
     },
   });

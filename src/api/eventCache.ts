@@ -30,6 +30,11 @@ export function updateListedEvent(
   );
 }
 
+export function removeListedEvent(queryClient: QueryClient, eventId: string): void {
+  const isMatch = (event: EventSummary) => event.id === eventId;
+  updateListedItems(queryClient, eventKeys.lists, isMatch, () => null);
+}
+
 /** Applies the response to a write at once. The lists refetch, since their order may change. */
 export async function storeEvent(queryClient: QueryClient, event: EventDetail): Promise<void> {
   const queryKey = eventKeys.detail(event.id);

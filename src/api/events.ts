@@ -15,7 +15,8 @@ import {
 import { useApi } from '../context/UserScopeContext';
 import type { Coordinate } from '../utils/geometry';
 import type { ApiClient } from './client';
-import { eventKeys, storeEvent, type EventDetail } from './eventCache';
+import { isNotFoundError } from './errors';
+import { eventKeys, removeListedEvent, storeEvent, type EventDetail } from './eventCache';
 import { limits } from './generated/limits';
 import { withOfflineFallback } from './listCache';
 import { cursorPagination } from './pagination';
@@ -63,7 +64,13 @@ export function useOwnEventsQuery(): EventsQuery {
 export function getEventQuery(api: ApiClient, id: string): UseQueryOptions<EventDetail> {
   return {
     queryKey: eventKeys.detail(id),
-    queryFn: ({ signal }) => api.get('/events/{id}', { path: { id }, signal }),
+    queryFn: ({ client, signal }) =>
+      api.get('/events/{id}', { path: { id }, signal }).catch(error => {
+        if (isNotFoundError(error)) {
+          removeListedEvent(client, id);
+        }
+        throw error;
+      }),
   };
 }
 

@@ -1,5 +1,5 @@
-import { QueryClient } from '@tanstack/react-query';
-import { ApiError } from './errors';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
+import { ApiError, isNotFoundError } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -12,6 +12,14 @@ declare module '@tanstack/react-query' {
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      // A query keeps its data after an error, so a later network error would show it again.
+      onError(error, query) {
+        if (isNotFoundError(error)) {
+          query.setState({ data: undefined });
+        }
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: 30_000,

@@ -33,6 +33,7 @@ export function useRouteQuery(routeId: string | undefined): UseQueryResult<Route
     } catch (error) {
       if (isNotFoundError(error)) {
         removeListedRoute(queryClient, id);
+        queryClient.removeQueries({ queryKey: routeKeys.saved(id) });
       }
       throw error;
     }

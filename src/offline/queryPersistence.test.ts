@@ -1,6 +1,6 @@
 import { createFakeStorage } from '../../dev/fakes/fakeDisk';
 import { startTestApi, startTestRuntime } from '../../dev/testing/testDevice';
-import { ApiError } from '../api/errors';
+import { ApiError, NetworkError } from '../api/errors';
 import { createQueryClient } from '../api/queryClient';
 import { persistQueries, restoreQueries } from './queryPersistence';
 
@@ -60,4 +60,13 @@ it('deletes the stored cache at sign-out', async () => {
   await runtime.synchronizeScope();
 
   expect([...device.disk.entries.values()].join()).not.toContain('School run');
+});
+
+it('does not show removed content again when the network fails later', async () => {
+  const queryClient = createQueryClient();
+  queryClient.setQueryData(['routes'], ['park'], { updatedAt: Date.now() - DAY_MS });
+  for (const error of [new ApiError(404, 'not_found', 'Removed.'), new NetworkError('offline')]) {
+    await queryClient.prefetchQuery({ queryKey: ['routes'], queryFn: () => Promise.reject(error) });
+  }
+  expect(queryClient.getQueryData(['routes'])).toBeUndefined();
 });

@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import { limits } from '../../api/generated/limits';
+import { isLongEnoughToSave, MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
 import { formatDistance, type Units } from '../../utils/formatMeasurements';
 import type { Track } from '../../utils/geometry';
 
@@ -25,4 +26,15 @@ export function describeVisiblePart(visibleTrack: Track, isPartlyHidden: boolean
 /** "Sat 1 May 2027, 10:00" */
 export function formatWalkDate(startedAt: string): string {
   return format(new Date(startedAt), 'EEE d MMM yyyy, HH:mm');
+}
+
+/** A queued walk cannot be cropped, so one that the server would refuse must not be queued. */
+export function describeLengthError(walk: { distanceM: number }, units: Units): string | null {
+  if (walk.distanceM > limits.walkDistanceM.max) {
+    const maxDistance = formatDistance(limits.walkDistanceM.max, units, 0);
+    return `Crop this walk to ${maxDistance} or less to save it.`;
+  }
+  return isLongEnoughToSave(walk)
+    ? null
+    : `Keep at least ${MIN_WALK_DISTANCE_M} m to save this walk.`;
 }

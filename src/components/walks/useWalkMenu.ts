@@ -5,14 +5,16 @@ import { useToast } from '../../context/ToastContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useGpxExport } from '../../hooks/useGpxExport';
 import type { OwnWalk } from '../../hooks/walks/useWalk';
+import type { UploadItem } from '../../offline/uploadTypes';
 import { decodeWalkPoints } from '../../utils/walkContent';
 import { useConfirmation } from '../common/overlays/useConfirmation';
 import { type MenuItem, useMenu } from '../common/overlays/useMenu';
 
-function describeDeletion({ serverCopy, isUploaded }: OwnWalk): string {
+function describeDeletion({ content, serverCopy }: OwnWalk, uploads: UploadItem[]): string {
   return [
     'This can’t be undone.',
-    !isUploaded && 'It hasn’t uploaded yet, so any route or post of it goes too.',
+    uploads.some(({ dependsOn }) => dependsOn.includes(content.id)) &&
+      'Any route or post of it that’s waiting to upload goes too.',
     serverCopy?.publishedRouteId && 'Its published route stays in Discover.',
     serverCopy?.visibility === 'public' && 'Your post keeps its caption and photos.',
   ]
@@ -34,7 +36,7 @@ export function useWalkMenu(walk: OwnWalk): () => void {
   async function deleteWalk() {
     const isConfirmed = await requestConfirmation({
       title: 'Delete this walk?',
-      message: describeDeletion(walk),
+      message: describeDeletion(walk, uploadQueue.store.getState().items),
       confirmLabel: 'Delete walk',
       isDestructive: true,
     });

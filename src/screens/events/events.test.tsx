@@ -36,6 +36,16 @@ describe('the Events tab', () => {
     expect(await screen.findByText('Puddle patrol')).toBeOnTheScreen();
   });
 
+  it('drops an event that turns out to be removed', async () => {
+    const { event } = await openListWith({});
+    api.events.rows.length = 0;
+
+    await userEvent.press(screen.getByText(event.title));
+    await pressButton('Go back');
+
+    await waitFor(() => expect(screen.queryByText(event.title)).toBeNull());
+  });
+
   it('shows a live change of the going count', async () => {
     const { event } = await openListWith({ goingCount: 5 });
     await waitFor(() => expect(api.realtime.isSubscribed(`event:${event.id}`)).toBe(true));

@@ -1,6 +1,8 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
+import { routeKeys } from '../../api/routeCache';
+import { getAppRuntime } from '../../runtime/appRuntime';
 
 async function pressLink(name) {
   await userEvent.press(await screen.findByRole('link', { name }));
@@ -86,4 +88,19 @@ test('unblocking empties the Blocked users list', async () => {
   await pressButton('Yes, unblock');
 
   await waitFor(() => expect(screen.getByText('Nobody is blocked')).toBeVisible());
+});
+
+test('blocking removes the person’s route from what can be opened offline', async () => {
+  const api = await startTestApi();
+  const route = api.routes.addRoute({ owner: api.community.addProfile() });
+  const device = await renderApp(api, { initialUrl: `pramble://users/${route.owner.id}` });
+  const { scope } = (await getAppRuntime(device.services)).scopeStore.getState();
+  scope.queryClient.setQueryData(routeKeys.detail(route.id), route);
+
+  await pressButton('Profile options');
+  await pressButton('Block Priya');
+  await pressButton('Block');
+
+  await screen.findByText('Priya is blocked.');
+  expect(scope.queryClient.getQueryData(routeKeys.detail(route.id))).toBeUndefined();
 });

@@ -36,6 +36,20 @@ async function writeReview(text) {
 }
 
 describe('Route detail', () => {
+  it('deletes the offline copy of a favourite that turns out to be removed', async () => {
+    const api = await startTestApi();
+    const route = api.routes.addRoute({ isFavourite: true });
+    const device = await renderApp(api);
+    const listCopies = () => [...device.disk.entries.keys()].filter(key => /savedRoutes/.test(key));
+    await waitFor(() => expect(listCopies()).toHaveLength(1));
+    api.routes.rows.delete(route.id);
+
+    await pressButton(/Harbour path/);
+
+    await screen.findByText(/no longer available/);
+    expect(listCopies()).toEqual([]);
+  });
+
   it('shows the list’s summary before the details arrive', async () => {
     await openRoute(api => (api.handlers['GET /routes/{id}'] = () => new Promise(() => {})));
     expect(await screen.findByLabelText('At buggy pace: 30 min')).toBeOnTheScreen();

@@ -7,13 +7,13 @@ import { MessageView } from '../../components/common/MessageView';
 import { ScrollScreen } from '../../components/common/Screen';
 import { AttributeErrorSummary, AttributeFields } from '../../components/walks/AttributeFields';
 import { CropSection } from '../../components/walks/CropSection';
+import { describeLengthError } from '../../components/walks/describeWalk';
 import { SharingFields } from '../../components/walks/SharingFields';
 import { useSaveWalkForm } from '../../components/walks/useSaveWalkForm';
 import { WalkDetailFields } from '../../components/walks/WalkDetailFields';
-import { useUserScope } from '../../context/UserScopeContext';
+import { useUnits, useUserScope } from '../../context/UserScopeContext';
 import type { ScreenProps } from '../../navigation/parameters';
 import type { FinishedWalk } from '../../recording/recorderTypes';
-import { isLongEnoughToSave, MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
 
 const TITLE = 'Save walk';
 
@@ -37,14 +37,12 @@ export function SaveWalkScreen({ navigation }: ScreenProps<'SaveWalk'>): ReactEl
 
 function SaveWalkForm({ finishedWalk }: { finishedWalk: FinishedWalk }): ReactElement {
   const { form, submission, crop, discardWalk } = useSaveWalkForm(finishedWalk);
-  const isTooShort = !isLongEnoughToSave(crop.track);
+  const lengthError = describeLengthError(crop.track, useUnits());
   const footer = (
     <>
-      {isTooShort && (
-        <FieldMessage error={`Keep at least ${MIN_WALK_DISTANCE_M} m to save this walk.`} />
-      )}
+      {lengthError && <FieldMessage error={lengthError} />}
       <AttributeErrorSummary />
-      <SubmitButton label="Save" submission={submission} isDisabled={isTooShort} />
+      <SubmitButton label="Save" submission={submission} isDisabled={lengthError !== null} />
     </>
   );
   return (

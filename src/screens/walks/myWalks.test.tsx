@@ -124,6 +124,18 @@ test('deletes the server’s copy of a queued walk whose response was lost', asy
   await waitForTitles(api, []);
 });
 
+test('warns that deleting an uploaded walk also deletes its queued route', async () => {
+  const attributes = { buggyFriendly: true, stepFree: true, surface: 'paved', difficulty: 'easy' };
+  const { setOnline } = await openMyWalks([buildWalk(attributes)]);
+  await pressButton(/Morning walk/);
+  await pressButton('Publish as route');
+  setOnline(false);
+  await pressButton('Publish route');
+  await screen.findByRole('button', { name: 'Edit route' });
+  await chooseMenuItem(/Delete walk/);
+  expect(await screen.findByText(/waiting to upload goes too/)).toBeOnTheScreen();
+});
+
 test('says so when the walk was deleted on another phone', async () => {
   const { api } = await openMyWalks([buildWalk()]);
   api.walks.rows.clear();

@@ -3,6 +3,7 @@ import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing
 import { startTestApi } from '../../../dev/testing/testDevice';
 import { walkOnDevice } from '../../../dev/testing/walkOnDevice';
 
+const DAY_MS = 24 * 60 * 60 * 1000;
 const PHOTO = { uri: 'file:///tmp/ducks.jpg', mimeType: 'image/jpeg' };
 
 async function openSaveWalk(distanceM = 800) {
@@ -126,6 +127,24 @@ test('sends the start that cropping removed, for masking', async () => {
   expect([...api.walks.rows.values()]).toMatchObject([
     { uncroppedStart: { lat: expect.closeTo(60.1745, 4) }, uncroppedEnd: null },
   ]);
+});
+
+test('asks for a crop instead of queueing a walk that the server would refuse as too long', async () => {
+  const api = await startTestApi();
+  const device = await renderApp(api);
+  await openTab('Record');
+  await pressButton('Start');
+  await screen.findByRole('button', { name: 'Pause' });
+  act(() => {
+    walkOnDevice(device, [{ seconds: 60 }]);
+    const position = device.settings.getState().position;
+    device.location.moveTo({ ...position, lat: position.lat + 2 }, 3 * DAY_MS);
+  });
+  await pressButton('Finish');
+  await pressButton('Finish walk');
+
+  expect(await screen.findByText('Crop this walk to 200 km or less to save it.')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
 test('stops offering photos at six', async () => {
