@@ -42,7 +42,8 @@ export async function walkAlongRoute(
   toM: number,
 ) {
   const fixes = buildRouteLine(decodeTrack(route))
-    .edges.filter(({ startM }) => startM >= fromM && startM <= toM)
+    .sections.flatMap(section => section.edges)
+    .filter(({ startM }) => startM >= fromM && startM <= toM)
     .map(({ from, startM }) => ({
       ...from,
       accuracyM: 5,
