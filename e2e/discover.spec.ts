@@ -5,7 +5,6 @@ import { expect, test } from './support/fixtures';
 import { listMapLabels } from './support/map';
 import type { Phone } from './support/phone';
 import {
-  chooseRating,
   dragDistanceSlider,
   getRouteItem,
   openRoute,
@@ -81,14 +80,14 @@ test('acceptance check 7: posting a review again replaces it', async ({ backend,
   await openRoute(phone, 'Harbour path');
 
   await phone.pressButton('Write review');
-  await chooseRating(phone, '4 stars');
+  await phone.chooseOption('4 stars');
   await toggleChip(phone, 'Benches');
   await phone.pressButton('Post review');
   await expect(getRating('4.0')).toBeVisible();
   await expect(phone.getText('Benches ×1')).toBeVisible();
 
   await phone.pressButton('Edit your review');
-  await chooseRating(phone, '2 stars');
+  await phone.chooseOption('2 stars');
   await phone.pressButton('Save review');
   await expect(getRating('2.0')).toBeVisible();
   await expect(phone.page.getByTestId('review')).toHaveCount(1);
@@ -142,7 +141,7 @@ test('a favourite opens offline with its details, reviews, map and photos', asyn
   const ownerPhone = await openPhone({ account: owner });
   await openRoute(ownerPhone, 'Harbour path');
   await ownerPhone.pressButton('Write review');
-  await chooseRating(ownerPhone, '5 stars');
+  await ownerPhone.chooseOption('5 stars');
   await ownerPhone.fillField('Your review', 'Ducks at the far end.');
   await addPhotos(ownerPhone, SAMPLE_PHOTO_PATHS.slice(0, 1));
   await ownerPhone.pressButton('Post review');

@@ -3,7 +3,7 @@ import { decodeTrack, measureDistanceM } from '../src/utils/geometry';
 import { TEST_PASSWORD } from './support/backend';
 import { expect, test } from './support/fixtures';
 import { finishWalk } from './support/recording';
-import { chooseRating, openRoute } from './support/routes';
+import { openRoute } from './support/routes';
 import { chooseAttributes, saveWalkAs, toggleSwitch } from './support/walks';
 
 const ROUTE_NAME = 'Round the park';
@@ -60,7 +60,7 @@ test('a published walk is found and reviewed by another parent, who never sees i
   const receivedPoints = collectReceivedPoints(phone);
   await openRoute(phone, ROUTE_NAME);
   await phone.pressButton('Write review');
-  await chooseRating(phone, '4 stars');
+  await phone.chooseOption('4 stars');
   await phone.pressButton('Post review');
 
   await expect(phone.getText(/1 review/).first()).toBeVisible();

@@ -11,6 +11,8 @@ import {
   walkLegs,
 } from '../support/recording';
 import { getRouteItem, publishRoute } from '../support/routes';
+import { scrollToText } from '../support/scroll';
+import { saveWalkAs } from '../support/walks';
 
 test('recording a walk', async ({ backend, openPhone }) => {
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
@@ -76,6 +78,11 @@ test('following a route', async ({ backend, openPhone }) => {
   await walkLegs(phone, [{ seconds: 90, headingDegrees: 20 }]);
   await phone.getText('Off route').waitFor();
   await captureScreen(phone, 'record-off-route');
+
+  await finishWalk(phone);
+  await saveWalkAs(phone, 'Round the university');
+  await scrollToText(phone, 'The route you followed');
+  await captureScreen(phone, 'walk-followed-route');
 });
 
 test('following a route that does not load', async ({ backend, openPhone }) => {

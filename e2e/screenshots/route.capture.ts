@@ -1,7 +1,7 @@
 import { captureLoadingAndError } from '../support/captureLoadingAndError';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
-import { chooseRating, getRouteItem, openRoute, publishRoute, toggleChip } from '../support/routes';
+import { getRouteItem, openRoute, publishRoute, toggleChip } from '../support/routes';
 import { openSeededPhone } from '../support/sampleRoutes';
 import { scrollToText } from '../support/scroll';
 
@@ -18,7 +18,7 @@ test('Route detail', async ({ backend, openPhone }) => {
   await phone.pressButton('Post review');
   await captureScreen(phone, 'write-review-invalid');
 
-  await chooseRating(phone, '4 stars');
+  await phone.chooseOption('4 stars');
   await toggleChip(phone, 'Benches');
   await phone.fillField('Your review', 'Flat all the way round, and the ducks were a hit.');
   await captureScreen(phone, 'write-review');

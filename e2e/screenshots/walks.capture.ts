@@ -65,6 +65,10 @@ test('Walk detail and its editors', async ({ backend, openPhone }) => {
   await captureScreen(phone, 'walk-map');
 
   await phone.pressButton('Back');
+  await phone.pressButton('Open full-screen map');
+  await captureScreen(phone, 'walk-map');
+
+  await phone.pressButton('Back');
   await scrollToText(phone, 'What others see', 'start');
   await captureScreen(phone, 'walk-others-view');
 

@@ -41,7 +41,6 @@ export async function captureScreen({ page }: Phone, name: string) {
   for (const sizeName of ['small', 'large'] as const) {
     const { viewport, insets } = PHONE_SIZES[sizeName];
     await page.setViewportSize(viewport);
-    // After the resize, because a change of insets is what makes a map refit its track.
     await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({ colorScheme });

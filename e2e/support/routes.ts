@@ -56,10 +56,6 @@ export async function toggleChip({ page }: Phone, name: string) {
   await page.getByRole('checkbox', { name, exact: true }).last().click();
 }
 
-export async function chooseRating({ page }: Phone, name: string) {
-  await page.getByRole('radio', { name }).click();
-}
-
 /** Drags one of the Filters sheet's sliders, whose scale ends at 20 km. */
 export async function dragDistanceSlider({ page }: Phone, name: string, distanceKm: number) {
   const slider = page.getByRole('slider', { name });

@@ -1,6 +1,7 @@
 import { SAMPLE_POSITION } from '../../dev/fakes/deviceSettings';
 import type { Account, Backend } from './backend';
 import type { Phone, PhoneOptions } from './phone';
+import { logInToSeed } from './seed';
 
 /** Returns the seeded route whose name contains `searchText`. */
 /** A seeded parent's phone, on Discover with its first thumbnails drawn. */
@@ -8,9 +9,7 @@ export async function openSeededPhone(
   backend: Backend,
   openPhone: (options: PhoneOptions) => Promise<Phone>,
 ) {
-  await backend.seed();
-  const account = await backend.logIn('maya@pramble.test', 'pramble-test');
-  const phone = await openPhone({ account });
+  const phone = await openPhone({ account: await logInToSeed(backend) });
   await phone.page.getByTestId('basemap-snapshot').nth(1).waitFor({ timeout: 60_000 });
   return phone;
 }

@@ -8,7 +8,8 @@ import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
-  icon: IconName;
+  /** An element takes the place of the plain icon. */
+  icon: IconName | ReactElement;
   /** Read by screen readers. */
   label: string;
   onPress(): void;
@@ -36,7 +37,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
-      <Icon name={icon} size={24} color={color} />
+      {typeof icon === 'string' ? <Icon name={icon} size={24} color={color} /> : icon}
     </Touchable>
   );
 }

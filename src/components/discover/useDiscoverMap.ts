@@ -4,14 +4,13 @@ import { useRoutePinsQuery } from '../../api/routeSearch';
 import type { Schemas } from '../../api/types';
 import { useStableValue } from '../../hooks/useStableValue';
 import type { CameraTarget, MapViewport } from '../../services/map';
-import { expandBounds } from '../../utils/bounds';
-import { getTrackBounds, type Coordinate } from '../../utils/geometry';
+import type { Coordinate } from '../../utils/geometry';
 import { getRouteStart } from '../../utils/routes';
+import { getFramingBounds } from '../map/camera';
 import type { MapPin } from '../map/PinMap';
 import type { DiscoverSearch } from './useDiscoverSearch';
 
-const FRAMED_ROUTE_COUNT = 6;
-const FRAME_MARGIN_M = 40;
+const FRAMED_ROUTE_COUNT = 12;
 const EMPTY_FRAME_ZOOM = 12;
 
 export interface DiscoverMapState {
@@ -25,10 +24,8 @@ export interface DiscoverMapState {
 
 function frameNearestRoutes(origin: Coordinate, routes: RouteSummary[]): CameraTarget {
   const starts = routes.slice(0, FRAMED_ROUTE_COUNT).map(getRouteStart);
-  const bounds = starts.length > 0 && getTrackBounds([[origin, ...starts]]);
-  return bounds
-    ? { bounds: expandBounds(bounds, FRAME_MARGIN_M) }
-    : { center: origin, zoom: EMPTY_FRAME_ZOOM };
+  const bounds = starts.length > 0 && getFramingBounds([[origin, ...starts]]);
+  return bounds ? { bounds } : { center: origin, zoom: EMPTY_FRAME_ZOOM };
 }
 
 function toMapPin({ hasBuggyBadge, ...pin }: Schemas['RoutePin']): MapPin {

@@ -64,7 +64,7 @@ export function MapDetailLayout({
         }
       >
         <View style={{ height: mapHeight }}>
-          {renderMap({ top: insets.top + spacing.xl, bottom: radius.sheet })}
+          {renderMap({ top: headerHeight - spacing.lg, bottom: radius.sheet })}
           {/* A larger target for the button, which is the one that screen readers get. */}
           <Pressable
             aria-hidden

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useUnits } from '../../context/UserScopeContext';
 import type { FollowedRoute } from '../../hooks/recording/useFollowedRoute';
 import type { LocationIssue } from '../../recording/locationIssue';
@@ -24,13 +23,13 @@ interface StartCardProps {
 }
 
 export function StartCard({ locationIssue, followedRoute }: StartCardProps): ReactElement {
-  const showToast = useToast();
+  const showError = useErrorToast();
   const units = useUnits();
   const route = followedRoute?.route;
   const { startWalk } = useRecordingActions();
   const start = useMutation({
     mutationFn: () => startWalk(followedRoute?.id ?? null),
-    onError: error => showToast(getErrorMessage(error)),
+    onError: showError,
   });
   const remedy = useLocationRemedy(locationIssue);
   const { title, message } = remedy ?? READY_TEXT;

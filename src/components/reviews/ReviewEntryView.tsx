@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { useReviewDeletion } from '../../api/reviews';
 import type { Review } from '../../api/routeCache';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast } from '../../context/ToastContext';
 import { useCurrentUser, useUserScope } from '../../context/UserScopeContext';
 import { useDraftPhotoUrls } from '../../hooks/useDraftPhotoUrls';
 import { useSafetyMenuItems } from '../../hooks/useSafety';
@@ -52,12 +51,12 @@ function useOwnMenuItems(
 ): [MenuItem, MenuItem] {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const showToast = useToast();
+  const showError = useErrorToast();
 
   async function confirmRemoval() {
     const title = `${label}?`;
     if (await requestConfirmation({ title, message, confirmLabel: label, isDestructive: true })) {
-      await remove().catch(error => showToast(getErrorMessage(error)));
+      await remove().catch(showError);
     }
   }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useFavouriteToggle } from '../../api/favourites';
 import type { RouteSummary } from '../../api/routes';
+import { HeartIcon } from '../common/HeartIcon';
 import { IconButton } from '../common/IconButton';
 
 interface FavouriteButtonProps {
@@ -19,8 +20,7 @@ export function FavouriteButton({
   return (
     <IconButton
       variant={variant}
-      icon={isFavourite ? 'heart' : 'heart-outline'}
-      color={isFavourite ? 'danger' : 'text'}
+      icon={<HeartIcon key={id} isFilled={isFavourite} />}
       label={isFavourite ? 'Remove from favourites' : 'Save to favourites'}
       onPress={() => setFavourite(!isFavourite)}
       style={style}

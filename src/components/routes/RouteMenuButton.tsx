@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { getErrorMessage } from '../../api/errors';
 import { useRouteDeletion, type Route } from '../../api/routes';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast, useToast } from '../../context/ToastContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useGpxExport } from '../../hooks/useGpxExport';
 import { useSafetyMenuItems } from '../../hooks/useSafety';
@@ -21,6 +20,7 @@ export function RouteMenuButton({ route, variant }: RouteMenuButtonProps): React
   const { userId } = useUserScope();
   const showMenu = useMenu();
   const showToast = useToast();
+  const showError = useErrorToast();
   const requestConfirmation = useConfirmation();
   const exportGpx = useGpxExport();
   const listSafetyItems = useSafetyMenuItems();
@@ -43,7 +43,7 @@ export function RouteMenuButton({ route, variant }: RouteMenuButtonProps): React
       navigation.goBack();
       showToast('Route unpublished.');
     } catch (error) {
-      showToast(getErrorMessage(error));
+      showError(error);
     }
   }
 

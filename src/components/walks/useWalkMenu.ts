@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { getErrorMessage, ignoreNotFoundError } from '../../api/errors';
+import { ignoreNotFoundError } from '../../api/errors';
 import { uncacheDeletedWalk } from '../../api/walkCache';
-import { useToast } from '../../context/ToastContext';
+import { useErrorToast, useToast } from '../../context/ToastContext';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useGpxExport } from '../../hooks/useGpxExport';
 import type { OwnWalk } from '../../hooks/walks/useWalk';
@@ -30,8 +30,8 @@ export function useWalkMenu(walk: OwnWalk): () => void {
   const requestConfirmation = useConfirmation();
   const showMenu = useMenu();
   const showToast = useToast();
+  const showError = useErrorToast();
   const { content, routeUpload } = walk;
-  const showFailure = (error: unknown) => showToast(getErrorMessage(error));
 
   async function deleteWalk() {
     const isConfirmed = await requestConfirmation({
@@ -71,14 +71,14 @@ export function useWalkMenu(walk: OwnWalk): () => void {
     items.push({
       label: 'Don’t publish the route',
       icon: 'map-marker-remove-outline',
-      onPress: () => uploadQueue.discard(routeUpload.id).catch(showFailure),
+      onPress: () => uploadQueue.discard(routeUpload.id).catch(showError),
     });
   }
   items.push({
     label: 'Delete walk',
     icon: 'trash-can-outline',
     isDestructive: true,
-    onPress: () => deleteWalk().catch(showFailure),
+    onPress: () => deleteWalk().catch(showError),
   });
   return () => void showMenu(items);
 }

@@ -48,10 +48,13 @@ export function DiscoverScreen(): ReactElement {
       )}
       <Column
         gap="sm"
-        style={[styles.controls, isMapShown && { paddingTop: insets.top + spacing.sm }]}
+        style={styles.controls}
         onLayout={event => setControlsHeight(event.nativeEvent.layout.height)}
       >
-        <Column gap="sm" style={styles.search}>
+        <Column
+          gap="sm"
+          style={[styles.search, isMapShown && { marginTop: insets.top + spacing.sm }]}
+        >
           <SearchField
             placeholder="Route, town or postcode"
             isFloating={isMapShown}

@@ -27,7 +27,7 @@ type RecordScreenProps = BottomTabScreenProps<TabParameters, 'Record'>;
 
 /** Renders on a user's action. Only the map and the figures inside it render on a fix. */
 export function RecordScreen({ route, navigation }: RecordScreenProps): ReactElement {
-  const insets = useSafeAreaInsets();
+  const headerTop = useSafeAreaInsets().top + spacing.md;
   const isShortScreen = useWindowDimensions().height < COMPACT_HEIGHT;
   const status = useRecorderState(state => state.status);
   const permissions = useRecordingPermissions();
@@ -48,12 +48,12 @@ export function RecordScreen({ route, navigation }: RecordScreenProps): ReactEle
         markers={markers}
         isFollowing={isFollowing}
         onUserMove={() => setIsFollowing(false)}
-        padding={{ top: headerHeight, bottom: cardHeight }}
+        padding={{ top: headerTop + headerHeight, bottom: cardHeight }}
       />
       <Column
         gap="sm"
         onLayout={event => setHeaderHeight(event.nativeEvent.layout.height)}
-        style={[styles.header, { paddingTop: insets.top + spacing.md }]}
+        style={[styles.header, { marginTop: headerTop }]}
       >
         <StatusPills isLocationUsable={permissions && permissions.locationIssue === null} />
         {permissions && <RecordingNotice {...permissions} />}

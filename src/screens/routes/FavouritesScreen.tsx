@@ -1,24 +1,21 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useFavouritesQuery } from '../../api/favourites';
 import { getPageItems } from '../../api/pagination';
-import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { MessageView } from '../../components/common/MessageView';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
 import { RouteListItem, RouteListSkeleton } from '../../components/routes/RouteListItem';
 import { useKnownOrigin } from '../../hooks/useSearchOrigin';
 import type { ScreenProps } from '../../navigation/parameters';
-import { spacing } from '../../styles/tokens';
 
 export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): ReactElement {
   const query = useFavouritesQuery();
   const origin = useKnownOrigin();
   return (
     <Screen title="Favourites">
-      <ConnectionBanner contentName="favourites" style={styles.banner} />
       <PagedList
         query={query}
+        contentName="favourites"
         items={getPageItems(query.data)}
         keyExtractor={route => route.id}
         renderItem={({ item }) => <RouteListItem route={item} origin={origin} />}
@@ -38,7 +35,3 @@ export function FavouritesScreen({ navigation }: ScreenProps<'Favourites'>): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  banner: { marginHorizontal: spacing.lg, marginBottom: spacing.sm },
-});

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRouteQuery } from '../../api/routes';
-import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { MessageView } from '../../components/common/MessageView';
 import { PagedList } from '../../components/common/PagedList';
 import { Screen } from '../../components/common/Screen';
@@ -32,12 +31,12 @@ export function RouteReviewsScreen({
         <Screen title="Reviews">
           <PagedList
             query={query}
+            contentName="reviews"
             items={entries}
             keyExtractor={entry => entry.id}
             renderItem={({ item }) => <ReviewEntryView entry={item} />}
             ListHeaderComponent={
               <Column gap="xs" style={styles.header}>
-                <ConnectionBanner contentName="reviews" />
                 <Text variant="subheading">{route.name}</Text>
                 <Row>
                   <RatingSummary route={route} />

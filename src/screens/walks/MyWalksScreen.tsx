@@ -4,7 +4,6 @@ import { getErrorMessage } from '../../api/errors';
 import type { Schemas } from '../../api/types';
 import { Banner } from '../../components/common/Banner';
 import { Button } from '../../components/common/Button';
-import { ConnectionBanner } from '../../components/common/ConnectionBanner';
 import { MessageView } from '../../components/common/MessageView';
 import { PagedList } from '../../components/common/PagedList';
 import { Panel } from '../../components/common/Panel';
@@ -41,7 +40,6 @@ export function MyWalksScreen({ navigation }: ScreenProps<'MyWalks'>): ReactElem
         />
       }
     >
-      <ConnectionBanner contentName="walks" style={styles.banner} />
       {importError && (
         <Banner
           tone="danger"
@@ -55,6 +53,7 @@ export function MyWalksScreen({ navigation }: ScreenProps<'MyWalks'>): ReactElem
       <PagedList
         query={query}
         items={walks}
+        contentName="walks"
         keyExtractor={walk => walk.id}
         renderItem={({ item }) => <WalkRow walk={item} onPress={() => openWalk(item.id)} />}
         ListHeaderComponent={totals && walks.length > 0 ? <TotalsPanel totals={totals} /> : null}
