@@ -12,7 +12,7 @@ const MAX_FILE_SIZE_MB = 20;
 /** The recorder's sampling distance. Closer points add more GPS noise than distance. */
 const MIN_POINT_SPACING_M = 5;
 
-export interface ImportedWalk {
+interface ImportedWalk {
   title: string;
   note: string;
   segments: TrackPoint[][];

@@ -11,7 +11,7 @@ const ROOT_TAG_PATTERN = /<([\w.-]+:)?gpx[\s>/]/;
 /** The message is shown to the user. */
 export class GpxError extends Error {}
 
-export interface GpxDocument {
+interface GpxDocument {
   name: string | null;
   description: string | null;
   segments: TrackPoint[][];

@@ -15,7 +15,7 @@ import { startTrackingSession } from './trackingSession';
 import { createTrackLog, restoreTrackLog, type TrackLog, type TrackLogFiles } from './trackLog';
 import { type LogEntry, type StartEntry, TRACK_LOG_VERSION } from './trackLogFormat';
 
-export interface RecorderOptions {
+interface RecorderOptions {
   clock: Clock;
   crashReporter: CrashReporter;
   files: TrackLogFiles;

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationErrorCode, LocationFix, LocationService } from '../services/location';
 import type { Unsubscribe } from '../services/subscription';
 
-export interface LocationWatcherState {
+interface LocationWatcherState {
   /** The latest valid fix at any accuracy. Null while the watcher is stopped or has no fix. */
   fix: LocationFix | null;
   /** The latest error since that fix. */

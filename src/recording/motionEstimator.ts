@@ -13,7 +13,7 @@ const MAX_SIGNAL_GAP_SPEED_M_PER_S = 2;
 const RELOCATION_SPEED_M_PER_S = 300;
 const JITTER_SMOOTHING_FACTOR = 0.1;
 
-export interface MotionEstimate {
+interface MotionEstimate {
   /** Faster than walking over the last few seconds: an outlier, or the start of a ride. */
   isTooFast: boolean;
   isInVehicle: boolean;

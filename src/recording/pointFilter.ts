@@ -27,7 +27,7 @@ export type TrackEvent =
   | { type: 'discardSegment' };
 
 /** Turns usable, ordered fixes into track events. docs/recording.md has the rules. */
-export interface PointFilter {
+interface PointFilter {
   addFix(fix: LocationFix): void;
   endSegment(): void;
   isInVehicle(): boolean;

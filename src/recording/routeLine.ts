@@ -22,7 +22,7 @@ export interface RouteLine {
   gapDistancesM: number[];
 }
 
-export interface LineProjection {
+interface LineProjection {
   alongM: number;
   offsetM: number;
 }

@@ -26,7 +26,7 @@ interface Hypothesis {
   cost: number;
 }
 
-export interface RouteMatcher {
+interface RouteMatcher {
   addPosition(position: LocationFix): void;
   /** Returns the same object until the progress changes. */
   getProgress(): RouteProgress;

@@ -6,7 +6,7 @@ export type TrackLogFiles = Pick<
   'appendText' | 'listDirectory' | 'readText' | 'remove'
 >;
 
-export interface TrackLogOptions {
+interface TrackLogOptions {
   files: TrackLogFiles;
   directory: string;
   onWriteResult(isSuccessful: boolean): void;

@@ -4,7 +4,7 @@ import { addAltitude, type ElevationState, startElevationSegment } from './eleva
 /** A shorter walk can only be discarded. */
 export const MIN_WALK_DISTANCE_M = 50;
 
-export const MAX_STATIONARY_SECONDS = 120;
+const MAX_STATIONARY_SECONDS = 120;
 const STATIONARY_RADIUS_M = 20;
 /** Below a toddler's 0.3 m/s. */
 export const MIN_MOVING_SPEED_M_PER_S = 0.2;

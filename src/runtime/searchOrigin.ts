@@ -65,7 +65,7 @@ export async function loadSearchOrigin(
   let cancelWatch: (() => void) | null = null;
   let isDisposed = false;
 
-  function stopWatching() {
+  function releaseWatcher() {
     cancelWatch?.();
     cancelWatch = null;
   }
@@ -79,18 +79,18 @@ export async function loadSearchOrigin(
     }
     deviceStore.setState({ position, isUnavailable: false });
     if (accuracyM <= SUFFICIENT_ACCURACY_M) {
-      stopWatching();
+      releaseWatcher();
     }
   }
 
   function handleTimeout() {
-    stopWatching();
+    releaseWatcher();
     deviceStore.setState(({ position }) => ({ isUnavailable: position === null }));
   }
 
   async function locateDevice() {
     const { status } = await permissions.checkLocation();
-    stopWatching();
+    releaseWatcher();
     if (isDisposed) {
       return;
     }
@@ -113,7 +113,7 @@ export async function loadSearchOrigin(
     locateDevice,
     dispose() {
       isDisposed = true;
-      stopWatching();
+      releaseWatcher();
     },
   };
 }

@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types';
 import { formatDistance, type Units } from '../../utils/formatMeasurements';
 
 type Report = Schemas['AccessibilityReport'];
-export type CheckedRoute = Pick<Schemas['Route'], 'distanceM' | 'isPartlyHidden'>;
+type CheckedRoute = Pick<Schemas['Route'], 'distanceM' | 'isPartlyHidden'>;
 
 const OBSTACLE_PHRASES: Record<Schemas['ObstacleKind'], string> = {
   steps: 'steps',

@@ -7,7 +7,7 @@ export interface AccessibilityClaims {
   stepFree?: boolean | null;
 }
 
-export interface AccessibilityConflict {
+interface AccessibilityConflict {
   /** The contradicted claims, as users read them. */
   claimLabels: string[];
   obstacleKinds: ObstacleKind[];

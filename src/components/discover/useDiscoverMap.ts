@@ -13,7 +13,7 @@ import type { DiscoverSearch } from './useDiscoverSearch';
 const FRAMED_ROUTE_COUNT = 12;
 const EMPTY_FRAME_ZOOM = 12;
 
-export interface DiscoverMapState {
+interface DiscoverMapState {
   camera: CameraTarget;
   pins: MapPin[];
   /** The map's centre, once the user has moved it. */

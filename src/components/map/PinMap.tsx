@@ -29,7 +29,7 @@ export interface MapPin extends Coordinate {
   count?: number;
 }
 
-export interface PinMapProps extends CommonMapProps {
+interface PinMapProps extends CommonMapProps {
   pins: MapPin[];
   selectedId: string | null;
   /** Drawn beneath the pins. */

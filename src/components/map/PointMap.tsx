@@ -9,7 +9,7 @@ import { usePointOverlay } from './overlays';
 const POINT_ZOOM = 15.5;
 const AREA_ZOOM = 14;
 
-export interface PointMapProps extends CommonMapProps {
+interface PointMapProps extends CommonMapProps {
   point: Coordinate | null;
   icon?: MapIconName;
   /** Where the map opens while `point` is null. */

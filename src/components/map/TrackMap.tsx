@@ -16,7 +16,6 @@ import { useLineOverlay, usePointOverlay } from './overlays';
 import { splitLiveTrack } from './splitLiveTrack';
 
 const EMPTY_TRACK: Track = [];
-const FOCUS_ZOOM = 17;
 
 export interface TrackMarker {
   coordinate: Coordinate;
@@ -30,20 +29,17 @@ export interface TrackMapProps extends CommonMapProps {
   guideTrack?: Track;
   /** `track` only grows, so the camera does not refit it and only its tail is redrawn. */
   isLive?: boolean;
-  hasStartMarker?: boolean;
   markers?: TrackMarker[];
   position?: Coordinate | null;
   /** Keeps `position` centred. */
   isFollowing?: boolean;
-  /** Centres this point instead of framing the tracks. */
-  focus?: Coordinate | null;
   isInteractive?: boolean;
   onUserMove?(): void;
 }
 
 export function TrackMap(props: TrackMapProps): ReactElement {
   const { track, guideTrack = EMPTY_TRACK, isLive = false, markers = [], position } = props;
-  const { hasStartMarker = true, isInteractive = true, label = 'Map of the walk' } = props;
+  const { isInteractive = true, label = 'Map of the walk' } = props;
   const [hasUserMoved, setHasUserMoved] = useState(false);
   const liveParts = splitLiveTrack(isLive ? track : EMPTY_TRACK);
   const history = useStableValue(liveParts.history, liveParts.historyKey);
@@ -62,7 +58,7 @@ export function TrackMap(props: TrackMapProps): ReactElement {
       })),
       createMarkerLayers,
     ),
-    usePointOverlay('start', hasStartMarker && start ? [start] : [], createStartLayers),
+    usePointOverlay('start', start ? [start] : [], createStartLayers),
     usePointOverlay('position', position ? [position] : [], createPositionLayers),
   ];
 
@@ -83,7 +79,7 @@ export function TrackMap(props: TrackMapProps): ReactElement {
 }
 
 function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarget | null {
-  const { track, guideTrack = EMPTY_TRACK, isLive, position, isFollowing, focus } = props;
+  const { track, guideTrack = EMPTY_TRACK, isLive, position, isFollowing } = props;
   const staticTrack = isLive ? EMPTY_TRACK : track;
   const bounds = useMemo(
     () => getFramingBounds([...staticTrack, ...guideTrack]),
@@ -91,9 +87,6 @@ function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarg
   );
 
   function selectTarget(): CameraTarget | null {
-    if (focus) {
-      return { center: focus, zoom: FOCUS_ZOOM };
-    }
     if (position && isFollowing) {
       return { center: { lat: position.lat, lng: position.lng }, zoom: STREET_ZOOM };
     }

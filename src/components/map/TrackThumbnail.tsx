@@ -15,7 +15,7 @@ import { useBasemapSnapshot } from './useBasemapSnapshot';
 const COMPACT_WIDTH = 120;
 const MARGIN_RATIO = 0.13;
 
-export interface TrackThumbnailProps {
+interface TrackThumbnailProps {
   track: EncodedTrack;
   /** The edges that badges or buttons cover. */
   padding?: Partial<MapPadding>;

@@ -8,7 +8,7 @@ import type { Coordinate, Track } from '../../utils/geometry';
 
 export type MapPoint = Coordinate & { properties?: FeatureProperties };
 
-export function createLineCollection(track: Track): FeatureCollection {
+function createLineCollection(track: Track): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: track

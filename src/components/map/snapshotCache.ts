@@ -6,7 +6,7 @@ export const MAX_CONCURRENT_SNAPSHOTS = 2;
 export const MAX_CACHED_SNAPSHOTS = 60;
 export const SNAPSHOT_TIMEOUT_MS = 10_000;
 
-export interface SnapshotCache {
+interface SnapshotCache {
   getCachedUri(key: string): string | undefined;
   /**
    * Tries the requests in order and returns the first image, or undefined when all fail or

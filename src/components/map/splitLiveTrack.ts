@@ -2,7 +2,7 @@ import type { Track } from '../../utils/geometry';
 
 export const TAIL_POINT_LIMIT = 100;
 
-export interface LiveTrackParts {
+interface LiveTrackParts {
   history: Track;
   /** Changes only when `history` does. */
   historyKey: string;

@@ -10,7 +10,7 @@ import { FACILITY_LABELS, OBSTACLE_LABELS } from '../accessibility/accessibility
 import type { IconName } from '../common/Icon';
 import type { Tone } from '../common/tones';
 
-export interface RouteHint {
+interface RouteHint {
   label: string;
   icon: IconName;
   tone: Tone;

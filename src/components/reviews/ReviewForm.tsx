@@ -22,7 +22,7 @@ import { REVIEW_TAG_OPTIONS } from '../routes/routeOptions';
 import { PhotoField } from '../uploads/PhotoField';
 import { StarField } from './Stars';
 
-export type ReviewValues = Pick<ReviewUpload, 'rating' | 'text' | 'tags'> & {
+type ReviewValues = Pick<ReviewUpload, 'rating' | 'text' | 'tags'> & {
   photos: DraftPhoto[];
 };
 

@@ -19,7 +19,7 @@ import { Touchable } from '../common/Touchable';
 import { TrackThumbnail } from '../map/TrackThumbnail';
 import { AccessBadges } from './AccessBadges';
 import { FavouriteButton } from './FavouriteButton';
-import { RatingSummary } from './RatingSummary';
+import { AverageRating } from './AverageRating';
 import { FACILITY_OPTIONS, listTerrainLabels, selectOptions } from './routeOptions';
 
 const THUMBNAIL_HEIGHT = 168;
@@ -51,7 +51,7 @@ export function RouteListItem({ route, origin }: RouteListItemProps): ReactEleme
             <Text variant="subheading" numberOfLines={2} style={styles.flexibleText}>
               {route.name}
             </Text>
-            <RatingSummary route={route} isCompact />
+            <AverageRating route={route} isCompact />
           </Row>
           <Text variant="small" color="textMuted" numberOfLines={2}>
             {route.areaName}

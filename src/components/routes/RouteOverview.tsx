@@ -14,7 +14,7 @@ import { Column, Row } from '../common/Stack';
 import { StatisticsRow } from '../common/StatisticsRow';
 import { Text } from '../common/Text';
 import { AccessBadges } from './AccessBadges';
-import { RatingSummary } from './RatingSummary';
+import { AverageRating } from './AverageRating';
 import { listTerrainLabels } from './routeOptions';
 
 export function RouteOverview({ route }: { route: Route | RouteSummary }): ReactElement {
@@ -38,7 +38,7 @@ export function RouteOverview({ route }: { route: Route | RouteSummary }): React
           {origin && ` · ${formatDistanceAway(route, origin, units)}`}
         </Text>
         <Row>
-          <RatingSummary route={route} />
+          <AverageRating route={route} />
         </Row>
       </Column>
       <Row gap="xs" isWrapping>

@@ -12,7 +12,7 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { TrackThumbnail } from '../map/TrackThumbnail';
 import { AccessBadges } from './AccessBadges';
-import { RatingSummary } from './RatingSummary';
+import { AverageRating } from './AverageRating';
 import { listTerrainLabels } from './routeOptions';
 
 export const ROUTE_TILE_HEIGHT = 108;
@@ -42,7 +42,7 @@ export function RouteTile({ route, onPress, style }: RouteTileProps): ReactEleme
           <Text variant="small" color="textMuted">
             {details.join(' · ')}
           </Text>
-          {route.reviewCount > 0 && <RatingSummary route={route} isCompact />}
+          {route.reviewCount > 0 && <AverageRating route={route} isCompact />}
         </Row>
         <Row gap="xs" isWrapping>
           <AccessBadges route={route} />

@@ -11,7 +11,7 @@ import { ConflictBanner } from '../accessibility/ConflictBanner';
 import { FormTextField } from '../common/forms/FormTextField';
 import { Column } from '../common/Stack';
 import { SwitchRow } from '../common/SwitchRow';
-import { RoutePreview } from './RoutePreview';
+import { PublishPreview } from './PublishPreview';
 import type { RouteFormValues } from './walkForms';
 
 /** Ends that are further apart could be a park gate and a front door. */
@@ -86,7 +86,7 @@ export function PublishFields({ walk }: { walk: WalkTrack }): ReactElement {
   return (
     <Column gap="lg">
       <PublicEndSwitches track={track} />
-      <RoutePreview query={previewQuery} track={track} visibleTrack={visibleTrack} />
+      <PublishPreview query={previewQuery} track={track} visibleTrack={visibleTrack} />
       <ConflictBanner
         claims={{ buggyFriendly, stepFree }}
         mappedObstacles={preview?.mappedObstacles ?? []}

@@ -10,7 +10,7 @@ import { ReviewEntryView } from '../../components/reviews/ReviewEntryView';
 import { ReviewsSkeleton } from '../../components/reviews/ReviewItem';
 import { NO_REVIEWS_MESSAGE } from '../../components/reviews/ReviewsSection';
 import { useReviewEntries } from '../../components/reviews/useReviewEntries';
-import { RatingSummary } from '../../components/routes/RatingSummary';
+import { AverageRating } from '../../components/routes/AverageRating';
 import { RouteQueryView } from '../../components/routes/RouteQueryView';
 import type { ScreenProps } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
@@ -39,7 +39,7 @@ export function RouteReviewsScreen({
               <Column gap="xs" style={styles.header}>
                 <Text variant="subheading">{route.name}</Text>
                 <Row>
-                  <RatingSummary route={route} />
+                  <AverageRating route={route} />
                 </Row>
               </Column>
             }

@@ -10,7 +10,7 @@ const TILE_PATH = '{z}/{x}/{y}.pbf';
 /** These layers draw something exactly where street-level data is available. */
 export const DETAIL_LAND_LAYER_IDS = ['server', 'region'].map(getLandLayerId);
 
-export interface BasemapOptions {
+interface BasemapOptions {
   colors: Palette;
   assetUrl: string;
   /** Null restricts the style to the bundled tiles. */

@@ -9,8 +9,8 @@ import { MAP_FONT } from './mapAssets';
 
 export type LayerFactory = (source: string, colors: Palette) => LayerSpecification[];
 
-export const TRACK_WIDTH = 4;
-export const TRACK_CASING_WIDTH = 7;
+const TRACK_WIDTH = 4;
+const TRACK_CASING_WIDTH = 7;
 
 const IS_GROUP: ExpressionSpecification = ['>', ['get', 'count'], 1];
 

@@ -10,13 +10,13 @@ import { Text } from '../common/Text';
 import { describeVisiblePart } from './describeWalk';
 import { WALK_MAP_HEIGHT, WalkMapPanel } from './WalkMapPanel';
 
-interface RoutePreviewProps {
+interface PublishPreviewProps {
   query: UseQueryResult<Schemas['RoutePreview']>;
   track: Track;
   visibleTrack: Track;
 }
 
-export function RoutePreview({ query, track, visibleTrack }: RoutePreviewProps): ReactElement {
+export function PublishPreview({ query, track, visibleTrack }: PublishPreviewProps): ReactElement {
   if (query.error) {
     const message = isNetworkError(query.error)
       ? 'The preview needs a connection. Ends that aren’t public will still be hidden.'

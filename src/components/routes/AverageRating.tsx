@@ -5,13 +5,13 @@ import { Icon } from '../common/Icon';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 
-interface RatingSummaryProps {
+interface AverageRatingProps {
   route: Pick<RouteSummary, 'ratingAvg' | 'reviewCount'>;
   /** Shows "(23)" in place of "23 reviews". */
   isCompact?: boolean;
 }
 
-export function RatingSummary({ route, isCompact = false }: RatingSummaryProps): ReactElement {
+export function AverageRating({ route, isCompact = false }: AverageRatingProps): ReactElement {
   if (route.reviewCount === 0) {
     return (
       <Text variant="small" color="textMuted">
