@@ -87,7 +87,8 @@ test('following a route', async ({ backend, openPhone }) => {
 
 test('following a route that does not load', async ({ backend, openPhone }) => {
   const owner = await backend.createAccount('Priya');
-  const { id, name } = await publishRoute(owner);
+  const name = 'Harbour path';
+  const { id } = await publishRoute(owner, { name });
   const phone = await openPhone({ account: await backend.createAccount('Sam') });
   await captureLoadingAndError(phone, 'record-route', /^\/routes\/[\w-]+$/, async () => {
     await getRouteItem(phone, name).getByText(name).click();
