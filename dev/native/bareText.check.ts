@@ -12,11 +12,12 @@ function createAppProgram(): ts.Program {
 
 /** Also true of `text && <View />`, whose type includes the falsy '' or 0. */
 function isTextType(type: ts.Type): boolean {
-  if (type.aliasSymbol?.name === 'ReactNode') {
-    return false;
-  }
   const members = type.isUnion() ? type.types : [type];
-  return members.some(member => member.isLiteral() || TEXT_FLAGS.includes(member.flags));
+  // Only ReactNode, narrowed or not, includes bigint. Its values are unknown here.
+  const isReactNode = members.some(member => member.flags === ts.TypeFlags.BigInt);
+  return (
+    !isReactNode && members.some(member => member.isLiteral() || TEXT_FLAGS.includes(member.flags))
+  );
 }
 
 function isTextChild(child: ts.JsxChild, checker: ts.TypeChecker): boolean {
@@ -43,7 +44,10 @@ function listBareText(node: ts.Node, checker: ts.TypeChecker): string[] {
 test('no string or number is rendered outside a Text', () => {
   const program = createAppProgram();
   const checker = program.getTypeChecker();
-  const sourceFiles = program.getSourceFiles().filter(file => /^src\/.*\.tsx$/.test(file.fileName));
+  const sourceFiles = program
+    .getRootFileNames()
+    .filter(fileName => fileName.endsWith('.tsx'))
+    .flatMap(fileName => program.getSourceFile(fileName) ?? []);
   assert.notEqual(sourceFiles.length, 0);
   assert.deepEqual(
     sourceFiles.flatMap(file => listBareText(file, checker)),

@@ -85,7 +85,7 @@ export function DiscoverMap(props: DiscoverMapProps): ReactElement {
             style={styles.locateButton}
           />
         </View>
-        {selectedId && (
+        {selectedId !== null && (
           <FadeIn>
             <SelectedRouteTile query={selection} />
           </FadeIn>

@@ -52,7 +52,7 @@ export function EventOverview({
             {formatClockTime(event.startsAt)} to {formatEndTime(event)} ·{' '}
             {formatDuration(event.durationMin * 60)}
           </Text>
-          {foreignStart && (
+          {foreignStart !== null && (
             <Text variant="small" color="warning">
               Starts {foreignStart} local time at the meeting point
             </Text>

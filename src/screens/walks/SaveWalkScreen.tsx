@@ -40,7 +40,7 @@ function SaveWalkForm({ finishedWalk }: { finishedWalk: FinishedWalk }): ReactEl
   const lengthError = describeLengthError(crop.track, useUnits());
   const footer = (
     <>
-      {lengthError && <FieldMessage error={lengthError} />}
+      {lengthError !== null && <FieldMessage error={lengthError} />}
       <AttributeErrorSummary />
       <SubmitButton label="Save" submission={submission} isDisabled={lengthError !== null} />
     </>
