@@ -17,19 +17,27 @@ import { selectEventSummaries, toEventSummary, type EventSummaryRow } from './su
 /** An event is listed until it ends or, if cancelled, until its start. */
 const isListed = sql<boolean>`(is_event_active(events) OR starts_at > now())`;
 /** Implied by `isListed`, but lets an index scan skip past events. */
-const isRecent = sql<boolean>`
-  starts_at > now() - make_interval(mins => ${limits.eventDurationMin.max})`;
+const earliestListedStart = sql<Date>`
+  (now() - make_interval(mins => ${limits.eventDurationMin.max}))`;
 
 async function listEvents(
   { database, viewerId }: ViewerContext,
   filter: RawBuilder<boolean>,
   { cursor, limit }: TimePageQuery,
 ): Promise<Page<EventSummary>> {
-  const rows = await selectEventSummaries(database, viewerId)
+  const earliestStart = sql<Date>`(SELECT greatest(${earliestListedStart}, ${cursor?.[0] ?? null}))`;
+  // The spatial index can order by distance in time, but by nothing else. WITH TIES keeps every
+  // event that shares the last start, so that the outer query can order them by ID.
+  const soonestEvents = selectEventSummaries(database, viewerId)
     .where(filter)
-    .where(isRecent)
+    .where('startsAt', '>=', earliestStart)
     .where(isListed)
     .where(isAfterCursor(['startsAt', 'id'], 'asc', cursor))
+    .orderBy(sql`starts_at <-> ${earliestStart}`)
+    .fetch(limit + 1, 'with ties');
+  const rows = await database
+    .selectFrom(soonestEvents.as('events'))
+    .selectAll()
     .orderBy('startsAt')
     .orderBy('id')
     .limit(limit + 1)
