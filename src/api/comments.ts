@@ -47,7 +47,7 @@ function removeCachedComment(queryClient: QueryClient, { id, postId }: Comment) 
   updateListedItems(queryClient, postKeys.comments(postId), isMatch, () => null);
 }
 
-export function useCommentCreation(
+export function useCreateCommentMutation(
   id: string,
 ): UseMutationResult<Comment, Error, Schemas['NewComment']> {
   const api = useApi();
@@ -65,7 +65,7 @@ export function useCommentCreation(
   });
 }
 
-export function useCommentDeletion(): UseMutationResult<unknown, Error, Comment> {
+export function useDeleteCommentMutation(): UseMutationResult<unknown, Error, Comment> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

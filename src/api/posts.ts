@@ -80,7 +80,7 @@ export function usePostQuery(id: string): UseQueryResult<Post> {
   });
 }
 
-export function usePostDeletion(): UseMutationResult<unknown, Error, string> {
+export function useDeletePostMutation(): UseMutationResult<unknown, Error, string> {
   const api = useApi();
   const queryClient = useQueryClient();
   return useMutation({

@@ -1,6 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { getErrorMessage } from '../api/errors';
-import { useToast } from '../context/ToastContext';
+import { useErrorToast } from '../context/ToastContext';
 
 interface ToggleOptions {
   /** Names what is toggled, such as "like/POST_ID". Requests with one key are sent in order. */
@@ -15,7 +14,7 @@ interface ToggleOptions {
 /** For likes, follows and favourites: responds at once, and rolls back when the request fails. */
 export function useOptimisticToggle(options: ToggleOptions): (isOn: boolean) => void {
   const queryClient = useQueryClient();
-  const showToast = useToast();
+  const showError = useErrorToast();
   const mutationKey = ['toggle', options.key];
   const isLastToggle = () => queryClient.isMutating({ mutationKey }) === 1;
 
@@ -28,7 +27,7 @@ export function useOptimisticToggle(options: ToggleOptions): (isOn: boolean) => 
         options.writeCache(!isOn);
         // After several toggles, only the server knows which of them took effect.
         void queryClient.invalidateQueries();
-        showToast(getErrorMessage(error));
+        showError(error);
       }
     },
     onSettled() {

@@ -18,13 +18,8 @@ export function getReportTitle({ type }: ReportTarget): string {
   return `Report ${type === 'user' ? 'profile' : type}`;
 }
 
-export function useReport(): (target: ReportTarget) => void {
-  const navigation = useNavigation();
-  return ({ type, id }) => navigation.navigate('Report', { type, id });
-}
-
 /** Returns a function that asks for confirmation, and resolves to whether the user was blocked. */
-export function useBlock(): (user: NamedUser) => Promise<boolean> {
+function useBlock(): (user: NamedUser) => Promise<boolean> {
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const { mutateAsync: blockUser } = useBlockMutation();
@@ -58,7 +53,7 @@ export function useSafetyMenuItems(): (
   onBlocked?: () => void,
 ) => MenuItem[] {
   const { userId } = useUserScope();
-  const reportTarget = useReport();
+  const navigation = useNavigation();
   const blockUser = useBlock();
 
   return (target, author, onBlocked) => {
@@ -68,7 +63,7 @@ export function useSafetyMenuItems(): (
     const reportItem: MenuItem = {
       label: getReportTitle(target),
       icon: 'flag-outline',
-      onPress: () => reportTarget(target),
+      onPress: () => navigation.navigate('Report', target),
     };
     if (!author) {
       return [reportItem];

@@ -3,7 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { FollowRelation } from '../api/people';
 import type { ReportTarget } from '../hooks/useSafety';
 
-export type SignedOutParameters = {
+type SignedOutParameters = {
   Welcome: undefined;
   SignUp: undefined;
   SignIn: undefined;
@@ -19,7 +19,7 @@ export type TabParameters = {
   Profile: undefined;
 };
 
-export type SignedInParameters = {
+type SignedInParameters = {
   NewPassword: undefined;
   LocationPermission: undefined;
   Tabs: NavigatorScreenParams<TabParameters> | undefined;
@@ -69,7 +69,7 @@ export type SignedInParameters = {
 };
 
 /** Screens that exist whether or not the user is signed in. */
-export type SharedParameters = {
+type SharedParameters = {
   Guidelines: undefined;
   Privacy: undefined;
 };

@@ -9,7 +9,7 @@ import {
   set,
 } from 'date-fns';
 
-export interface EventSchedule {
+interface EventSchedule {
   startsAt: string;
   durationMin: number;
 }

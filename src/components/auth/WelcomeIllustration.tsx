@@ -21,19 +21,19 @@ function Tree({ x, y, size }: { x: number; y: number; size: number }): ReactElem
 /** A parent pushing a pram, with a toddler following. The ground is at y = 0. */
 function Family(): ReactElement {
   const { colors } = useTheme();
-  const ink = colors.illustrationFigure;
+  const figureColor = colors.illustrationFigure;
   return (
-    <G stroke={ink} strokeLinecap="round" strokeLinejoin="round" fill="none">
-      <Circle cx={3} cy={-102} r={10} fill={ink} strokeWidth={0} />
+    <G stroke={figureColor} strokeLinecap="round" strokeLinejoin="round" fill="none">
+      <Circle cx={3} cy={-102} r={10} fill={figureColor} strokeWidth={0} />
       <Path d="M0-80l-4 30" strokeWidth={18} />
       <Path d="M-6-48l-5 23-13 20M-2-48l13 19 3 24" strokeWidth={10} />
       <Path d="M2-81l13 17 17 2M-3-81l-14 19-12 13" strokeWidth={7} />
       <Path d="M32-62l8 1 7 16M60-24l-3 16M82-24l3 16" strokeWidth={4} />
-      <Path d="M46-45h52c0 14-9 22-20 22H66c-11 0-20-8-20-22z" fill={ink} strokeWidth={2} />
+      <Path d="M46-45h52c0 14-9 22-20 22H66c-11 0-20-8-20-22z" fill={figureColor} strokeWidth={2} />
       <Path d="M74-52v-23c13 0 23 9 24 23z" fill={colors.illustrationSun} strokeWidth={3} />
       <Circle cx={57} cy={-8} r={7} strokeWidth={4} fill={colors.illustrationNearHill} />
       <Circle cx={85} cy={-8} r={7} strokeWidth={4} fill={colors.illustrationNearHill} />
-      <Circle cx={-47} cy={-52} r={7.5} fill={ink} strokeWidth={0} />
+      <Circle cx={-47} cy={-52} r={7.5} fill={figureColor} strokeWidth={0} />
       <Path d="M-47-36l-1 13" strokeWidth={12} />
       <Path d="M-50-22l-6 20M-46-22l5 9v11" strokeWidth={6.5} />
       <Path d="M-46-37l10-4 7-8M-49-37l-9 10" strokeWidth={5} />

@@ -7,7 +7,7 @@ import { Illustration } from './Illustration';
 import { Column } from './Stack';
 import { Text } from './Text';
 
-export interface MessageViewProps {
+interface MessageViewProps {
   icon: IconName;
   title?: string;
   message: string;

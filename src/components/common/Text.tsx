@@ -9,7 +9,7 @@ import {
   type TextVariant,
 } from '../../styles/tokens';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

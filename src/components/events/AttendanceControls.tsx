@@ -6,6 +6,7 @@ import { useAttendanceMutation } from '../../api/events';
 import { useErrorToast } from '../../context/ToastContext';
 import { useCurrentUser } from '../../context/UserScopeContext';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { spacing } from '../../styles/tokens';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
 import { useConfirmation } from '../common/overlays/useConfirmation';
@@ -43,7 +44,7 @@ export function AttendanceControls({ event }: { event: EventDetail }): ReactElem
 
   if (event.isGoing) {
     return (
-      <Row isWrapping style={styles.row}>
+      <Row isWrapping gap="lg" style={styles.row}>
         <Row gap="xs">
           <Icon name="check-circle" size={22} color="accent" />
           <Text variant="bodyStrong" color="accent" aria-live="polite">
@@ -55,6 +56,7 @@ export function AttendanceControls({ event }: { event: EventDetail }): ReactElem
           variant="secondary"
           isBusy={isPending}
           onPress={() => setAttendance(false, { onError: showError })}
+          style={styles.leaveButton}
         />
       </Row>
     );
@@ -78,4 +80,7 @@ export function AttendanceControls({ event }: { event: EventDetail }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ row: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center', rowGap: spacing.sm },
+  leaveButton: { flexGrow: 1 },
+});

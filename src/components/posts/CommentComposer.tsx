@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { useRef, type ReactElement, type Ref } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
-import { useCommentCreation } from '../../api/comments';
+import { useCreateCommentMutation } from '../../api/comments';
 import { getErrorMessage } from '../../api/errors';
 import { limits } from '../../api/generated/limits';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
@@ -31,7 +31,7 @@ interface CommentComposerProps {
 export function CommentComposer({ postId, inputRef, onSent }: CommentComposerProps): ReactElement {
   const styles = useStyles();
   const { colors, colorScheme } = useTheme();
-  const { mutateAsync: createComment } = useCommentCreation(postId);
+  const { mutateAsync: createComment } = useCreateCommentMutation(postId);
   const unconfirmedCommentRef = useRef<{ id: string; text: string } | null>(null);
   const form = useValidatedForm({
     schema: commentSchema,

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCommentDeletion, type Comment } from '../../api/comments';
+import { useDeleteCommentMutation, type Comment } from '../../api/comments';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useSafetyMenuItems } from '../../hooks/useSafety';
 import { touchTarget } from '../../styles/tokens';
@@ -26,7 +26,7 @@ export function CommentRow({ comment, postAuthorId }: CommentRowProps): ReactEle
   const showMenu = useMenu();
   const listSafetyItems = useSafetyMenuItems();
   const createDeleteItem = useDeleteMenuItem();
-  const { mutateAsync: deleteComment } = useCommentDeletion();
+  const { mutateAsync: deleteComment } = useDeleteCommentMutation();
 
   function openMenu() {
     const deleteItem = createDeleteItem({

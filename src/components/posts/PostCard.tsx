@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Post } from '../../api/postCache';
-import { usePostDeletion } from '../../api/posts';
+import { useDeletePostMutation } from '../../api/posts';
 import { useUserScope } from '../../context/UserScopeContext';
 import { useSafetyMenuItems } from '../../hooks/useSafety';
 import { formatTimeAgo } from '../../utils/formatTimeAgo';
@@ -32,7 +32,7 @@ function PostMenuButton({ post, onRemoved }: Pick<PostCardProps, 'post' | 'onRem
   const showMenu = useMenu();
   const listSafetyItems = useSafetyMenuItems();
   const createDeleteItem = useDeleteMenuItem();
-  const { mutateAsync: deletePost } = usePostDeletion();
+  const { mutateAsync: deletePost } = useDeletePostMutation();
 
   const deleteItem = createDeleteItem({
     subject: 'post',

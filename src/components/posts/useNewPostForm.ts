@@ -10,7 +10,7 @@ import { createId } from '../../utils/createId';
 import { createTextSchema } from '../../utils/validation';
 import type { PostSubject } from './usePostSubject';
 
-export interface NewPostValues {
+interface NewPostValues {
   caption: string;
   photos: DraftPhoto[];
   /** The chosen photos of the attached walk. */
