@@ -209,7 +209,7 @@ describe('map', () => {
     await pressButton('Map');
     const [, handleBack] = addListener.mock.lastCall;
     platform.restore();
-    act(() => void handleBack());
+    await act(async () => void handleBack());
     expect(screen.getByTestId('route-list-item')).toBeOnTheScreen();
   });
 
