@@ -61,11 +61,11 @@ export function ReviewForm({ routeId, routeName, initialValues }: ReviewFormProp
       showToast(
         isOnline ? 'Thanks for your review!' : 'Saved. It will upload when you’re back online.',
       );
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });
-  const liftDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const rating = useController({ control, name: 'rating' });
   const tags = useController({ control, name: 'tags' }).field;
   const photos = useController({ control, name: 'photos' }).field;

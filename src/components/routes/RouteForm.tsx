@@ -53,7 +53,7 @@ export function RouteForm({ route }: { route: Route }): ReactElement {
     onSubmit: saveRoute,
   });
   const { control } = form;
-  const liftDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
   const photosField = useController({ control, name: 'photos' }).field;
   const [buggyFriendly, stepFree] = form.watch(['buggyFriendly', 'stepFree']);
 
@@ -64,7 +64,7 @@ export function RouteForm({ route }: { route: Route }): ReactElement {
       }
     }
     await updateRoute({ ...attributes, photoIds: photos.map(photo => photo.id) });
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

@@ -59,11 +59,11 @@ export function useSaveWalkForm(finishedWalk: FinishedWalk): SaveWalkForm {
         route: values.isPublishing ? toRouteDetails(values) : null,
         post: values.isPosting ? { caption } : null,
       });
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.dispatch(StackActions.replace('Walk', { walkId: id }));
     },
   });
-  const liftDiscardGuard = useDiscardGuard(form.formState.isDirty || crop.isCropped);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty || crop.isCropped);
 
   // "A public spot" was said of the ends as they were. After a change, one may be the front door.
   const { setValue } = form;
@@ -82,7 +82,7 @@ export function useSaveWalkForm(finishedWalk: FinishedWalk): SaveWalkForm {
     });
     if (isConfirmed) {
       await scope.recorder.clear();
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     }
   }

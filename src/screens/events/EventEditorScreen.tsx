@@ -58,12 +58,12 @@ function EventForm({ event, onSaved }: { event: EventDetail | null; onSaved(id: 
     onSubmit: submitEvent,
   });
   const meetingPoint = useWatch({ control, name: 'meetingPoint' });
-  const liftDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
   const hasFieldErrors = Object.keys(formState.errors).length > 0;
 
   async function submitEvent(values: EventFormValues) {
     const { id } = await saveEvent(values);
-    liftDiscardGuard();
+    disableDiscardGuard();
     onSaved(id);
     await requestPermission();
   }

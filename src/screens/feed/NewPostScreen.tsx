@@ -23,11 +23,11 @@ export function NewPostScreen({ navigation, route }: ScreenProps<'NewPost'>): Re
   const subject = usePostSubject(walkId, routeId);
   const { form, contentError } = useNewPostForm({ subject, draftId, onQueued: closeEditor });
   const { control, submission, formState } = form;
-  const liftDiscardGuard = useDiscardGuard(formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty);
 
   function closeEditor() {
     showToast(isOnline ? 'Your post is on its way.' : 'We’ll post it when you’re back online.');
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

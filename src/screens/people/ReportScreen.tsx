@@ -49,13 +49,13 @@ export function ReportScreen({ navigation, route }: ScreenProps<'Report'>): Reac
     onSubmit: sendReport,
   });
   const category = useController({ control, name: 'category' });
-  const liftDiscardGuard = useDiscardGuard(watch('details').trim() !== '');
+  const disableDiscardGuard = useDiscardGuard(watch('details').trim() !== '');
 
   async function sendReport(values: ReportValues) {
     const reason = values.details ? `${values.category}: ${values.details}` : values.category;
     await api.post('/reports', { body: { targetType: target.type, targetId: target.id, reason } });
     showToast('Thank you. Our moderators will take a look.');
-    liftDiscardGuard();
+    disableDiscardGuard();
     navigation.goBack();
   }
 

@@ -42,11 +42,11 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>): R
     defaultValues: { displayName, bio },
     async onSubmit(values) {
       await updateProfile({ ...values, avatarPhotoId: await uploadAvatar() });
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });
-  const liftDiscardGuard = useDiscardGuard(formState.isDirty || avatar !== 'unchanged');
+  const disableDiscardGuard = useDiscardGuard(formState.isDirty || avatar !== 'unchanged');
 
   return (
     <ScrollScreen

@@ -32,7 +32,7 @@ export function HomeLocationScreen({ navigation }: ScreenProps<'HomeLocation'>):
   const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const [chosenHome, setChosenHome] = useState<LabelledCoordinate | null>(null);
-  const liftDiscardGuard = useDiscardGuard(chosenHome !== null);
+  const disableDiscardGuard = useDiscardGuard(chosenHome !== null);
   const savedHome =
     homeLat === null || homeLng === null
       ? null
@@ -43,7 +43,7 @@ export function HomeLocationScreen({ navigation }: ScreenProps<'HomeLocation'>):
       updateProfile({ homeLat: home?.lat ?? null, homeLng: home?.lng ?? null }),
     onSuccess(_result, home) {
       showToast(home ? 'Your home is protected.' : 'Home location removed.');
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });

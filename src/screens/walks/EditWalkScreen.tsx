@@ -41,11 +41,11 @@ function EditWalkForm({ walk }: { walk: OwnWalk }): ReactElement {
     async onSubmit({ photos, ...details }) {
       const payload = { walk: { ...content, ...details }, isEdit: walk.isUploaded };
       await enqueueWalk(uploadQueue, payload, photos);
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });
-  const liftDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   return (
     <FormProvider {...form}>

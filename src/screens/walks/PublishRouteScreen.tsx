@@ -58,11 +58,11 @@ function PublishRouteForm({ walk }: { walk: OwnWalk }): ReactElement {
     async onSubmit(values) {
       const photos = selectSharedPhotos(walk.photos, values);
       await enqueueRoute(uploadQueue, walk.content.id, toRouteDetails(values), photos);
-      liftDiscardGuard();
+      disableDiscardGuard();
       navigation.goBack();
     },
   });
-  const liftDiscardGuard = useDiscardGuard(form.formState.isDirty);
+  const disableDiscardGuard = useDiscardGuard(form.formState.isDirty);
 
   const footer = (
     <>

@@ -4,16 +4,16 @@ import { useConfirmation } from './useConfirmation';
 
 /**
  * Asks before a gesture or a button leaves a screen with unsaved edits. Returns a function that
- * lifts the guard: call it after saving, before navigating away.
+ * disables the guard: call it after saving, before navigating away.
  */
 export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const isLiftedRef = useRef(false);
+  const isDisabledRef = useRef(false);
 
   usePreventRemove(hasUnsavedEdits, async ({ data }) => {
     const shouldLeave =
-      isLiftedRef.current ||
+      isDisabledRef.current ||
       (await requestConfirmation({
         title: 'Discard your changes?',
         message: 'What you’ve entered here hasn’t been saved.',
@@ -27,6 +27,6 @@ export function useDiscardGuard(hasUnsavedEdits: boolean): () => void {
   });
 
   return useCallback(() => {
-    isLiftedRef.current = true;
+    isDisabledRef.current = true;
   }, []);
 }
