@@ -24,8 +24,9 @@ textarea {
   field-sizing: content;
 }
 
-/* A phone has overlay scroll indicators and no focus ring. */
+/* A phone has overlay scroll indicators, no focus ring and no scroll anchoring. */
 * {
   scrollbar-width: none;
   outline: none;
+  overflow-anchor: none;
 }

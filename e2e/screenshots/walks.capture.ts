@@ -19,6 +19,11 @@ import {
 } from '../support/walks';
 
 const LONGEST_TITLE = 'The very long way round the gardens with both twins asleep!!';
+/** A 540 m square that never leaves the privacy zone around its start. */
+const FULLY_MASKED_LEGS = [0, 90, 180, 270].map(headingDegrees => ({
+  seconds: 135,
+  headingDegrees,
+}));
 
 async function recordSampleWalk(phone: Phone) {
   await startWalk(phone);
@@ -35,6 +40,7 @@ test('Save walk', async ({ backend, openPhone }) => {
   await dragCropHandle(phone, 'end', 0.8);
   await captureScreen(phone, 'save-walk-crop');
 
+  await phone.pressButton('Undo crop');
   await addPhotos(phone, SAMPLE_PHOTO_PATHS);
   await toggleSwitch(phone, 'Publish as route');
   await phone.pressButton('Save');
@@ -94,10 +100,10 @@ test('My walks and upload states', async ({ backend, openPhone }, testInfo) => {
   await captureScreen(phone, 'my-walks-empty');
 
   await phone.pressButton('Record a walk');
-  await recordWalk(phone, [{ seconds: 520, headingDegrees: 170 }]);
+  await recordWalk(phone, FULLY_MASKED_LEGS);
   await chooseAttributes(phone);
   await toggleSwitch(phone, 'Publish as route');
-  await saveWalkAs(phone, 'To nursery');
+  await saveWalkAs(phone, 'Round the block');
   await expect(phone.getText('not uploaded')).toBeVisible();
   await scrollToText(phone, 'What others see', 'start');
   await captureScreen(phone, 'walk-route-refused');
