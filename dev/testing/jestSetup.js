@@ -1,3 +1,4 @@
+/* global afterEach */
 require('@testing-library/react-native/dont-cleanup-after-each');
 const { cleanupAsync, configure } = require('@testing-library/react-native');
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeInUp, FadeOut } from 'react-native-reanimated';
+import Animated, { SlideInUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useToastMessage } from '../../../context/ToastContext';
 import { getFloatingStyle } from '../../../styles/surfaces';
@@ -20,8 +20,7 @@ export function ToastView(): ReactElement | null {
   }
   return (
     <Animated.View
-      entering={FadeInUp.duration(180)}
-      exiting={FadeOut.duration(140)}
+      entering={SlideInUp.duration(220)}
       style={[styles.container, { top: insets.top + spacing.sm }]}
     >
       <View style={styles.toast}>
