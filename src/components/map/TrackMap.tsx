@@ -78,6 +78,10 @@ export function TrackMap(props: TrackMapProps): ReactElement {
   );
 }
 
+function createStreetTarget({ lat, lng }: Coordinate): CameraTarget {
+  return { center: { lat, lng }, zoom: STREET_ZOOM };
+}
+
 function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarget | null {
   const { track, guideTrack = EMPTY_TRACK, isLive, position, isFollowing } = props;
   const staticTrack = isLive ? EMPTY_TRACK : track;
@@ -88,7 +92,7 @@ function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarg
 
   function selectTarget(): CameraTarget | null {
     if (position && isFollowing) {
-      return { center: { lat: position.lat, lng: position.lng }, zoom: STREET_ZOOM };
+      return createStreetTarget(position);
     }
     // Leaving follow mode leaves the camera with the user.
     if (position && (isLive || hasUserMoved)) {
@@ -97,8 +101,8 @@ function useTrackTarget(props: TrackMapProps, hasUserMoved: boolean): CameraTarg
     if (bounds) {
       return { bounds };
     }
-    const lastPoint = track.at(-1)?.at(-1);
-    return lastPoint ? { center: lastPoint, zoom: STREET_ZOOM } : null;
+    const lastPoint = track.at(-1)?.at(-1) ?? position;
+    return lastPoint ? createStreetTarget(lastPoint) : null;
   }
 
   return useStableValue(selectTarget());

@@ -80,6 +80,12 @@ describe('TrackMap', () => {
     expect(map.camera.center).toEqual(END);
   });
 
+  test('centres the position while there is no track to frame', async () => {
+    const map = await renderMap(<TrackMap track={[]} position={START} />);
+
+    expect(map.camera.center).toEqual(START);
+  });
+
   test('leaves the camera with a user who pans out of follow mode', async () => {
     const props = { track: [], guideTrack: TRACK };
     const map = await renderMap(<TrackMap {...props} position={START} isFollowing />);

@@ -186,6 +186,12 @@ describe('search', () => {
 });
 
 describe('map', () => {
+  it('opens from an empty list', async () => {
+    await renderApp(await startTestApi());
+    await pressButton('Browse the map');
+    expect(await screen.findByLabelText('Map of routes')).toBeOnTheScreen();
+  });
+
   it('shows a pressed pin’s route that is not on the list’s pages', async () => {
     const { api, route, device } = await renderWithRoute();
     const center = offsetCoordinate(SAMPLE_POSITION, 5000, 0);

@@ -55,6 +55,17 @@ describe('Route detail', () => {
     expect(await screen.findByLabelText('At buggy pace: 30 min')).toBeOnTheScreen();
   });
 
+  it('shows a known elevation gain', async () => {
+    await openRoute((_api, route) => (route.elevationGainM = 28));
+    expect(await screen.findByLabelText('Climb: 28 m')).toBeOnTheScreen();
+  });
+
+  it('leaves out an unknown elevation gain', async () => {
+    await openRoute();
+    await screen.findByText('Directions to the start');
+    expect(screen.queryByText('Climb')).not.toBeOnTheScreen();
+  });
+
   it('orders tag counts by frequency', async () => {
     await openRoute((_api, route) => (route.tagCounts = { benches: 1, café: 3 }));
     const tags = await screen.findAllByText(/×/);
