@@ -1,19 +1,19 @@
-import { constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 import type { Response } from 'express';
 
 const MIN_COMPRESSED_LENGTH = 1024;
 
-/**
- * Compresses on the event loop. For a page of results that costs less than handing it to libuv's
- * threads, where it would also wait behind password hashing and photo encoding.
- */
-export function sendJson(response: Response, body: unknown): void {
+const compressGzip = promisify(gzip);
+
+/** Compresses in one call, which costs less than the stream that a middleware would set up. */
+export async function sendJson(response: Response, body: unknown): Promise<void> {
   const text = JSON.stringify(body);
   response.set('Cache-Control', 'no-store');
   response.set('Content-Type', 'application/json; charset=utf-8');
   if (text.length >= MIN_COMPRESSED_LENGTH && response.req.acceptsEncodings('gzip')) {
-    response.set('Content-Encoding', 'gzip');
-    response.send(gzipSync(text, { level: constants.Z_BEST_SPEED }));
+    const content = await compressGzip(text, { level: constants.Z_BEST_SPEED });
+    response.set('Content-Encoding', 'gzip').send(content);
   } else {
     response.send(text);
   }

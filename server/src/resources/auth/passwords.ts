@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-// A burst of sign-ins takes one core, and leaves the others to reads.
+// Hashing shares libuv's four threads with response compression, which must not wait behind it.
 const runExclusively = pLimit(1);
 
 // Keyboards differ in how they compose accented characters.
