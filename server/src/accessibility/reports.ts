@@ -8,7 +8,7 @@ import type { ObstacleKind } from './mapTags.js';
 import type { AccessibilityReport } from './schemas.js';
 
 /** Increase it when the report's format or the analysis changes; older reports are recomputed. */
-const REPORT_VERSION = 1;
+export const REPORT_VERSION = 1;
 
 const MAX_SEGMENT_COUNT = 500;
 
