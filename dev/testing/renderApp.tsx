@@ -1,4 +1,5 @@
 import { render, screen, userEvent } from '@testing-library/react-native';
+import type { Role } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../src/App';
 import type { InMemoryApi } from '../inMemoryApi/startInMemoryApi';
@@ -25,12 +26,16 @@ export async function renderDevice(device: ReturnType<typeof createTestDevice>) 
   return device;
 }
 
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
+export async function pressControl(role: Role, name: string | RegExp) {
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
-export async function openTab(name: string) {
-  await userEvent.press(await screen.findByRole('tab', { name }));
+export function pressButton(name: string | RegExp) {
+  return pressControl('button', name);
+}
+
+export function openTab(name: string) {
+  return pressControl('tab', name);
 }
 
 export async function fillField(label: string, text: string) {

@@ -1,4 +1,5 @@
 import { GRANTED_LOCATION } from '../../dev/fakes/deviceSettings';
+import { captureLoadingAndError } from '../support/captureLoadingAndError';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -21,6 +22,10 @@ test('place prompt', async ({ backend, openPhone }) => {
   await phone.page.getByRole('searchbox', { name: 'Town or postcode', exact: true }).fill('zzzz');
   await expect(phone.getText(/We couldn’t find that place/)).toBeVisible();
   await captureScreen(phone, 'place-not-found');
+
+  await captureLoadingAndError(phone, 'place-search', /^\/geocode$/, () =>
+    phone.page.getByRole('searchbox', { name: 'Town or postcode', exact: true }).fill('bath'),
+  );
 });
 
 test('place picker', async ({ backend, openPhone }) => {

@@ -61,6 +61,8 @@ test('a distant route with the longest text, in miles', async ({ backend, openPh
   await captureScreen(phone, 'route-long-text');
 
   await phone.pressButton('Route options');
+  await captureScreen(phone, 'route-menu');
+
   await phone.pressButton('Edit route');
   await captureScreen(phone, 'edit-route');
 });

@@ -1,13 +1,17 @@
 import Slider from '@react-native-community/slider';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useUnits } from '../../context/UserScopeContext';
 import { useTheme } from '../../styles/theme';
-import { touchTarget } from '../../styles/tokens';
+import { MAX_FONT_SCALE, touchTarget } from '../../styles/tokens';
 import { METRES_PER_UNIT } from '../../utils/formatMeasurements';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { convertToUnits, DISTANCE_SCALES, type DistanceRange } from './distanceRange';
+
+/** At a font scale of 1. Equal widths keep the two sliders aligned. */
+const LABEL_WIDTH = 38;
+const VALUE_WIDTH = 62;
 
 interface DistanceRangeFieldProps {
   value: DistanceRange;
@@ -59,10 +63,11 @@ interface DistanceSliderProps {
 
 function DistanceSlider(props: DistanceSliderProps): ReactElement {
   const { colors } = useTheme();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const { max, step } = DISTANCE_SCALES[useUnits()];
   return (
     <Row>
-      <Text variant="small" color="textMuted" style={styles.label}>
+      <Text variant="small" color="textMuted" style={{ minWidth: LABEL_WIDTH * fontScale }}>
         {props.label}
       </Text>
       <Slider
@@ -79,7 +84,7 @@ function DistanceSlider(props: DistanceSliderProps): ReactElement {
         thumbTintColor={colors.accent}
         style={styles.slider}
       />
-      <Text variant="smallStrong" style={styles.value}>
+      <Text variant="smallStrong" style={[styles.value, { minWidth: VALUE_WIDTH * fontScale }]}>
         {props.valueText}
       </Text>
     </Row>
@@ -87,7 +92,6 @@ function DistanceSlider(props: DistanceSliderProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  label: { minWidth: 38 },
   slider: { flex: 1, height: touchTarget.standard },
-  value: { minWidth: 62, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 import { SAMPLE_POSITION } from '../../../dev/fakes/deviceSettings';
 import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
 import { buildRoute } from '../../../dev/inMemoryApi/routes';
-import { fillField, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
 import { offsetCoordinate } from '../../../dev/tracks/generateTrack';
 
@@ -11,7 +11,7 @@ const SEARCH_LABEL = 'Route, town or postcode';
 
 const neverRespond = () => new Promise(() => {});
 const getLastSearch = api => api.listRequests('GET /routes').at(-1).query;
-const toggleChip = async name => userEvent.press(await screen.findByRole('checkbox', { name }));
+const toggleChip = name => pressControl('checkbox', name);
 
 async function renderWithRoute(overrides = {}) {
   const api = await startTestApi();

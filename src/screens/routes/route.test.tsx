@@ -1,6 +1,6 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '../../../dev/inMemoryApi/handlerTypes';
-import { fillField, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { fillField, pressButton, pressControl, renderApp } from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
 
 function buildReview(routeId, overrides = {}) {
@@ -30,7 +30,7 @@ const makeOwnRoute = (api, route) => (route.owner = api.accounts.user);
 
 async function writeReview(text) {
   await pressButton('Write review');
-  await userEvent.press(await screen.findByRole('radio', { name: '4 stars' }));
+  await pressControl('radio', '4 stars');
   await fillField('Your review', text);
   await pressButton('Post review');
 }

@@ -1,5 +1,11 @@
 import { act, fireEvent, screen, userEvent, waitFor, within } from '@testing-library/react-native';
-import { fillField, openTab, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import {
+  fillField,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import { startTestApi } from '../../../dev/testing/testDevice';
 import { walkOnDevice } from '../../../dev/testing/walkOnDevice';
 
@@ -18,8 +24,6 @@ async function openSaveWalk(distanceM = 800) {
   await fillField('Title', 'Duck pond');
   return { api, device };
 }
-
-const pressControl = async (role, name) => userEvent.press(await screen.findByRole(role, { name }));
 
 async function addPhotos(device, photoCount) {
   device.dialogs.selection.photos = Array(photoCount).fill(PHOTO);
