@@ -29,6 +29,8 @@ export default defineConfig({
       testDir: 'e2e/screenshots',
       testMatch: '*.capture.ts',
       timeout: 600_000,
+      // Sheets and skeletons are then captured at rest.
+      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
   ],
 });
