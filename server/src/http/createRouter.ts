@@ -40,7 +40,7 @@ export function createRouter(
       const body = await operation.execute(dependencies, request, response);
       if (operation.response) {
         onResponse?.(operation, body);
-        await sendJson(response.status(operation.status ?? 200), body);
+        sendJson(response.status(operation.status ?? 200), body);
       } else if (!operation.responseContentType) {
         response.status(204).end();
       }

@@ -9,7 +9,7 @@ const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
 
 // Every input is different, so libvips' cache would only hold memory.
 sharp.cache(false);
-// Encoding shares libuv's four threads with response compression, which must not wait behind it.
+// One at a time, which bounds memory and leaves the other cores to requests.
 const runExclusively = pLimit(1);
 
 export interface EncodedPhoto {
