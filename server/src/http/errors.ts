@@ -53,3 +53,7 @@ export function createTooLargeError(): ApiError {
 export function createUnauthorizedError(): ApiError {
   return new ApiError(401, 'unauthorized', 'Please sign in again.');
 }
+
+export function createUnavailableError(): ApiError {
+  return new ApiError(503, 'unavailable', 'Pramble is busy. Please try again in a moment.');
+}

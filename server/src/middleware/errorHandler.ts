@@ -1,6 +1,11 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
-import { ApiError, createTooLargeError, RateLimitError } from '../http/errors.js';
+import {
+  ApiError,
+  createTooLargeError,
+  RateLimitError,
+  createUnavailableError,
+} from '../http/errors.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 // Connection, rollback, resource and shutdown errors, and a write to a standby during failover.
@@ -38,7 +43,7 @@ function toApiError(error: UnknownError): ApiError {
     return new ApiError(404, 'not_found', 'That is no longer available.');
   }
   if (isTransient(error)) {
-    return new ApiError(503, 'unavailable', 'Pramble is busy. Please try again in a moment.');
+    return createUnavailableError();
   }
   return new ApiError(500, 'internal_error', 'Something went wrong. Please try again.');
 }

@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 import pLimit from 'p-limit';
 
-// Hashing shares libuv's four threads with response compression, which must not wait behind it.
+// Hashing shares libuv's four threads with photo and file work, which must not wait behind it.
 const runExclusively = pLimit(1);
 
 // Keyboards differ in how they compose accented characters.

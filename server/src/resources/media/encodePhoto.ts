@@ -1,16 +1,18 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
-import { ApiError } from '../../http/errors.js';
+import { ApiError, createUnavailableError } from '../../http/errors.js';
 import { limits } from '../../limits.js';
 
 const THUMBNAIL_SIDE_PX = 640;
 const JPEG_QUALITY = 80;
 const ACCEPTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_BACKLOG_BYTES = 128_000_000;
 
 // Every input is different, so libvips' cache would only hold memory.
 sharp.cache(false);
 // One at a time, which bounds memory and leaves the other cores to requests.
 const runExclusively = pLimit(1);
+let backlogBytes = 0;
 
 export interface EncodedPhoto {
   full: Buffer;
@@ -48,13 +50,23 @@ async function assertAcceptedImage(input: Buffer): Promise<void> {
   }
 }
 
-/** Returns upright JPEGs without metadata. */
-export function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
-  return runExclusively(async () => {
-    await assertAcceptedImage(input);
-    const full = await resizeToJpeg(input, limits.photo.maxSidePx).catch(throwUnreadablePhotoError);
-    const thumbnail = await resizeToJpeg(full.data, THUMBNAIL_SIDE_PX);
-    const { width, height } = full.info;
-    return { full: full.data, thumbnail: thumbnail.data, width, height };
-  });
+async function encodeSizes(input: Buffer): Promise<EncodedPhoto> {
+  await assertAcceptedImage(input);
+  const full = await resizeToJpeg(input, limits.photo.maxSidePx).catch(throwUnreadablePhotoError);
+  const thumbnail = await resizeToJpeg(full.data, THUMBNAIL_SIDE_PX);
+  const { width, height } = full.info;
+  return { full: full.data, thumbnail: thumbnail.data, width, height };
+}
+
+/** Returns upright JPEGs without metadata. Inputs wait in memory, so their backlog is bounded. */
+export async function encodePhoto(input: Buffer): Promise<EncodedPhoto> {
+  if (backlogBytes + input.length > MAX_BACKLOG_BYTES) {
+    throw createUnavailableError();
+  }
+  backlogBytes += input.length;
+  try {
+    return await runExclusively(encodeSizes, input);
+  } finally {
+    backlogBytes -= input.length;
+  }
 }
