@@ -45,9 +45,9 @@ export function useWalkQuery(walkId: string, isEnabled = true): UseQueryResult<S
 }
 
 /** Stays off the disk, because its key is a whole track. */
-export function useRoutePreviewQuery(
-  body: Schemas['RoutePreviewInput'],
-): UseQueryResult<Schemas['RoutePreview']> {
+export function usePublishPreviewQuery(
+  body: Schemas['PublishPreviewInput'],
+): UseQueryResult<Schemas['PublishPreview']> {
   const api = useApi();
   return useQuery({
     queryKey: [...walkKeys.all, 'routePreview', body],

@@ -2,7 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import type { Services } from '../services';
 import type { RecordingNotificationContent } from '../services/notifications';
 import type { Unsubscribe } from '../services/subscription';
-import { formatDistance, formatDuration, type Units } from '../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatDuration, type Units } from '../utils/formatMeasurements';
 import type { LiveWalk, Recorder } from './recorderTypes';
 
 const RECORDING_TITLES: Record<LiveWalk['motion'], string> = {
@@ -19,7 +19,7 @@ function getContent(recorder: Recorder, units: Units): RecordingNotificationCont
   const title = isPaused ? 'Walk paused' : RECORDING_TITLES[motion];
   return {
     title: hasWriteFailure ? 'Can’t back up this walk. Free some storage' : title,
-    body: `${formatDistance(distanceM, units, 2)} · ${formatDuration(movingSeconds)}`,
+    body: `${formatDistanceWithUnit(distanceM, units, 2)} · ${formatDuration(movingSeconds)}`,
     action: isPaused ? 'resume' : 'pause',
   };
 }

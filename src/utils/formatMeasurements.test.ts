@@ -1,13 +1,13 @@
 import {
   formatClockDuration,
-  formatDistance,
+  formatDistanceWithUnit,
   formatDuration,
   formatEstimatedTime,
   formatPace,
 } from './formatMeasurements';
 
 it('converts a distance to miles', () => {
-  expect(formatDistance(4828, 'mi')).toBe('3.0 mi');
+  expect(formatDistanceWithUnit(4828, 'mi')).toBe('3.0 mi');
 });
 
 it('shows a dash for pace below 100 m', () => {

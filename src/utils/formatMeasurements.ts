@@ -13,17 +13,17 @@ export function formatDistanceValue(distanceM: number, units: Units, decimalCoun
 }
 
 /** "1.2 km" */
-export function formatDistance(distanceM: number, units: Units, decimalCount = 1): string {
+export function formatDistanceWithUnit(distanceM: number, units: Units, decimalCount = 1): string {
   return `${formatDistanceValue(distanceM, units, decimalCount)} ${units}`;
 }
 
-/** "120 m" or "130 yd", in tens, and as formatDistance from 1,000 of them. */
+/** "120 m" or "130 yd", in tens, and as formatDistanceWithUnit from 1,000 of them. */
 export function formatShortDistance(distanceM: number, units: Units): string {
   const value = units === 'km' ? distanceM : distanceM / METRES_PER_YARD;
   const roundedValue = Math.max(10, Math.round(value / 10) * 10);
   return roundedValue < 1000
     ? `${roundedValue} ${units === 'km' ? 'm' : 'yd'}`
-    : formatDistance(distanceM, units);
+    : formatDistanceWithUnit(distanceM, units);
 }
 
 /** "28 m" or "92 ft" */

@@ -1,4 +1,4 @@
-import { formatDistance, METRES_PER_UNIT, type Units } from './formatMeasurements';
+import { formatDistanceWithUnit, METRES_PER_UNIT, type Units } from './formatMeasurements';
 import { measureDistanceM, type Coordinate } from './geometry';
 
 interface RouteStart {
@@ -14,7 +14,7 @@ export function getRouteStart({ startLat, startLng }: RouteStart): Coordinate {
 export function formatDistanceAway(route: RouteStart, origin: Coordinate, units: Units): string {
   const minDistanceM = METRES_PER_UNIT[units] / 10;
   const distanceM = Math.max(minDistanceM, measureDistanceM(origin, getRouteStart(route)));
-  return `${formatDistance(distanceM, units)} away`;
+  return `${formatDistanceWithUnit(distanceM, units)} away`;
 }
 
 /** The owner's photos, then the newest reviews'. */

@@ -4,11 +4,15 @@ import type { Dependencies } from '../dependencies.js';
 import { getSession } from '../middleware/authentication.js';
 import { createPhotoUrlSigner, type SignPhotoUrl } from '../resources/media/photoUrls.js';
 import { parseInput } from './parseInput.js';
+import type { SerializedJson } from './serializedJson.js';
 
 type OptionalSchema = z.ZodType | undefined;
 type OptionalObjectSchema = z.ZodObject | undefined;
 type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
-type HandlerResult<Schema> = Promise<Schema extends z.ZodType ? z.output<Schema> : unknown>;
+type JsonResult<Value> = Value | SerializedJson<Value>;
+type HandlerResult<Schema> = Promise<
+  Schema extends z.ZodType ? JsonResult<z.output<Schema>> : unknown
+>;
 
 interface Contract<Params, Query, Body, Result> {
   operationId: string;

@@ -1,6 +1,6 @@
 import { limits } from '../../api/generated/limits';
 import type { Schemas } from '../../api/types';
-import { formatDistance, type Units } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, type Units } from '../../utils/formatMeasurements';
 
 type Report = Schemas['AccessibilityReport'];
 type CheckedRoute = Pick<Schemas['Route'], 'distanceM' | 'isPartlyHidden'>;
@@ -27,13 +27,13 @@ export function describeObstacleKinds(kinds: Schemas['ObstacleKind'][]): string 
 }
 
 function formatLength(lengthM: number, units: Units): string {
-  return formatDistance(lengthM, units, lengthM < START_RADIUS_M ? 2 : 1);
+  return formatDistanceWithUnit(lengthM, units, lengthM < START_RADIUS_M ? 2 : 1);
 }
 
 /** "Near the start, 0.4 km and 3 more" */
 export function describePositions(distancesM: number[], units: Units): string {
   const positions = distancesM.map(distanceM =>
-    distanceM < START_RADIUS_M ? 'the start' : formatDistance(distanceM, units),
+    distanceM < START_RADIUS_M ? 'the start' : formatDistanceWithUnit(distanceM, units),
   );
   const listed = [...new Set(positions)];
   const omitted = listed.splice(MAX_LISTED_POSITION_COUNT);
@@ -58,7 +58,7 @@ export function listUncheckedNotes(route: CheckedRoute, report: Report, units: U
 export function describeMissingReport({ distanceM }: CheckedRoute, units: Units): string {
   const reason =
     distanceM > limits.analyzedRouteM.max ? 'too long to check' : 'outside our detailed maps';
-  return `This ${formatDistance(distanceM, units)} route is ${reason}. Reviews may mention steps or stiles.`;
+  return `This ${formatDistanceWithUnit(distanceM, units)} route is ${reason}. Reviews may mention steps or stiles.`;
 }
 
 /** Never speaks for the whole route unless all of it was checked. */

@@ -4,7 +4,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { limits } from '../../api/generated/limits';
 import { useUnits } from '../../context/UserScopeContext';
 import { useUploads } from '../../hooks/useUploads';
-import { formatDistance } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit } from '../../utils/formatMeasurements';
 import { Banner } from '../common/Banner';
 import { ConnectionBanner } from '../common/ConnectionBanner';
 
@@ -21,8 +21,8 @@ export function SearchNotices({ isRadiusExpanded, style }: SearchNoticesProps): 
   // The route may have been removed, which leaves no other way to the draft.
   const refusedReviews = useUploads('review').filter(upload => upload.status === 'refused');
   const units = useUnits();
-  const defaultRadius = formatDistance(limits.routeRadiusM.default, units, 0);
-  const expandedRadius = formatDistance(limits.routeRadiusM.expanded, units, 0);
+  const defaultRadius = formatDistanceWithUnit(limits.routeRadiusM.default, units, 0);
+  const expandedRadius = formatDistanceWithUnit(limits.routeRadiusM.expanded, units, 0);
   return (
     <>
       <ConnectionBanner contentName="routes" style={style} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useUnits } from '../../context/UserScopeContext';
 import {
-  formatDistance,
+  formatDistanceWithUnit,
   formatDuration,
   formatEstimatedTime,
   formatPace,
@@ -23,7 +23,7 @@ const COLLAPSED_LINE_COUNT = 5;
 
 function listStatistics(attachment: PostAttachment, units: Units) {
   const { distanceM } = attachment;
-  const distance = { label: 'Distance', value: formatDistance(distanceM, units) };
+  const distance = { label: 'Distance', value: formatDistanceWithUnit(distanceM, units) };
   if (attachment.kind === 'route') {
     return [distance, { label: 'At buggy pace', value: formatEstimatedTime(distanceM) }];
   }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWalkTotalsQuery } from '../../api/walks';
 import { useCurrentUser } from '../../context/UserScopeContext';
-import { formatDistance, formatDuration } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatDuration } from '../../utils/formatMeasurements';
 import { Panel } from '../common/Panel';
 import { Column } from '../common/Stack';
 import { StatisticsRow } from '../common/StatisticsRow';
@@ -15,7 +15,7 @@ export function OwnProfileSummary(): ReactElement {
   const totals = useWalkTotalsQuery().data;
   const statistics = [
     { label: 'Walks', value: totals && String(totals.walkCount) },
-    { label: 'Distance', value: totals && formatDistance(totals.distanceM, user.units) },
+    { label: 'Distance', value: totals && formatDistanceWithUnit(totals.distanceM, user.units) },
     { label: 'Time', value: totals && formatDuration(totals.movingSeconds) },
   ].map(({ label, value = UNKNOWN_FIGURE }) => ({ label, value }));
   return (

@@ -3,7 +3,7 @@ import { useUnits } from '../../context/UserScopeContext';
 import { useLiveFigures } from '../../hooks/recording/useRecorder';
 import { createStylesHook } from '../../styles/theme';
 import { spacing, touchTarget } from '../../styles/tokens';
-import { formatClockDuration, formatDistance } from '../../utils/formatMeasurements';
+import { formatClockDuration, formatDistanceWithUnit } from '../../utils/formatMeasurements';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -14,7 +14,7 @@ function IndicatorFigures(): ReactElement {
   const { distanceM, movingSeconds } = useLiveFigures();
   return (
     <Text variant="smallStrong" color="accent" maxFontSizeMultiplier={1.4} style={styles.figures}>
-      {formatDistance(distanceM, useUnits(), 2)} · {formatClockDuration(movingSeconds)}
+      {formatDistanceWithUnit(distanceM, useUnits(), 2)} · {formatClockDuration(movingSeconds)}
     </Text>
   );
 }

@@ -4,7 +4,7 @@ import { useErrorToast } from '../../context/ToastContext';
 import { useUnits } from '../../context/UserScopeContext';
 import type { FollowedRoute } from '../../hooks/recording/useFollowedRoute';
 import type { LocationIssue } from '../../recording/locationIssue';
-import { formatDistance, formatEstimatedTime } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatEstimatedTime } from '../../utils/formatMeasurements';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';
 import { FloatingCard } from './FloatingCard';
@@ -51,7 +51,7 @@ export function StartCard({ locationIssue, followedRoute }: StartCardProps): Rea
         <RouteHeading followedRoute={followedRoute}>
           <Text variant="small" color="textMuted">
             {route &&
-              `${formatDistance(route.distanceM, units)} · ${formatEstimatedTime(route.distanceM)} at buggy pace`}
+              `${formatDistanceWithUnit(route.distanceM, units)} · ${formatEstimatedTime(route.distanceM)} at buggy pace`}
           </Text>
         </RouteHeading>
       ) : (

@@ -1,7 +1,7 @@
 import type { Route } from '../../api/routes';
 import { findNextWaypoint, type RouteProgress } from '../../recording/routeMatcher';
 import {
-  formatDistance,
+  formatDistanceWithUnit,
   formatEstimatedTime,
   formatShortDistance,
   type Units,
@@ -30,7 +30,7 @@ export function describeRemainder(route: Route, progress: RouteProgress, units: 
   if (progress.status === 'arrived') {
     return route.isPartlyHidden ? 'End of the visible route' : 'Route complete. Well done!';
   }
-  const distance = formatDistance(progress.remainingM, units, 2);
+  const distance = formatDistanceWithUnit(progress.remainingM, units, 2);
   const remainder = `${distance} to go · ${formatEstimatedTime(progress.remainingM)}`;
   return route.isPartlyHidden ? `At least ${remainder}` : remainder;
 }

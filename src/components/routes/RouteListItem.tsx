@@ -6,7 +6,7 @@ import { useUnits } from '../../context/UserScopeContext';
 import { getPanelStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { spacing, touchTarget } from '../../styles/tokens';
-import { formatDistance, formatEstimatedTime } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatEstimatedTime } from '../../utils/formatMeasurements';
 import type { Coordinate } from '../../utils/geometry';
 import { formatDistanceAway } from '../../utils/routes';
 import { ConflictBadge } from '../accessibility/ConflictBadge';
@@ -59,7 +59,7 @@ export function RouteListItem({ route, origin }: RouteListItemProps): ReactEleme
           </Text>
           <Row isWrapping style={styles.detailRow}>
             <Text variant="small" style={styles.shrinkingText}>
-              <Text variant="bodyStrong">{formatDistance(route.distanceM, units)}</Text>
+              <Text variant="bodyStrong">{formatDistanceWithUnit(route.distanceM, units)}</Text>
               {` · ${details.join(' · ')}`}
             </Text>
             <FacilityIcons route={route} />

@@ -3,7 +3,7 @@ import type { Route, RouteSummary } from '../../api/routes';
 import { useUnits } from '../../context/UserScopeContext';
 import { useKnownOrigin } from '../../hooks/useSearchOrigin';
 import {
-  formatDistance,
+  formatDistanceWithUnit,
   formatElevation,
   formatEstimatedTime,
 } from '../../utils/formatMeasurements';
@@ -21,7 +21,7 @@ export function RouteOverview({ route }: { route: Route | RouteSummary }): React
   const units = useUnits();
   const origin = useKnownOrigin();
   const statistics = [
-    { label: 'Distance', value: formatDistance(route.distanceM, units) },
+    { label: 'Distance', value: formatDistanceWithUnit(route.distanceM, units) },
     { label: 'At buggy pace', value: formatEstimatedTime(route.distanceM) },
   ];
   if ('elevationGainM' in route && route.elevationGainM !== null) {

@@ -5,7 +5,7 @@ import { useUnits } from '../../context/UserScopeContext';
 import { getPanelStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { spacing } from '../../styles/tokens';
-import { formatDistance } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit } from '../../utils/formatMeasurements';
 import { ConflictBadge } from '../accessibility/ConflictBadge';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -30,7 +30,10 @@ export function RouteTile({ route, onPress, style }: RouteTileProps): ReactEleme
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
   const hasThumbnail = width / fontScale >= MIN_WIDTH_FOR_THUMBNAIL;
-  const details = [formatDistance(route.distanceM, useUnits()), ...listTerrainLabels(route)];
+  const details = [
+    formatDistanceWithUnit(route.distanceM, useUnits()),
+    ...listTerrainLabels(route),
+  ];
   return (
     <Touchable onPress={() => onPress()} style={[styles.tile, style]}>
       {hasThumbnail && <TrackThumbnail track={route.outline} style={styles.thumbnail} />}

@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { limits } from '../../api/generated/limits';
 import { usePlaceNameQuery } from '../../api/places';
-import { useRoutePreviewQuery } from '../../api/walks';
+import { usePublishPreviewQuery } from '../../api/walks';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useStableValue } from '../../hooks/useStableValue';
 import { type Coordinate, decodeTrack, measureDistanceM, type Track } from '../../utils/geometry';
@@ -78,7 +78,7 @@ export function PublishFields({ walk }: { walk: WalkTrack }): ReactElement {
     PREVIEW_DELAY_MS,
   );
   const track = useMemo(() => decodeTrack(source), [source]);
-  const previewQuery = useRoutePreviewQuery({ ...source, isStartPublic, isEndPublic });
+  const previewQuery = usePublishPreviewQuery({ ...source, isStartPublic, isEndPublic });
   const preview = previewQuery.data;
   const visibleTrack = useMemo(() => (preview ? decodeTrack(preview) : []), [preview]);
   useAreaNameSuggestion(visibleTrack[0]?.[0] ?? null);

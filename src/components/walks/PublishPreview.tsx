@@ -11,7 +11,7 @@ import { describeVisiblePart } from './describeWalk';
 import { WALK_MAP_HEIGHT, WalkMapPanel } from './WalkMapPanel';
 
 interface PublishPreviewProps {
-  query: UseQueryResult<Schemas['RoutePreview']>;
+  query: UseQueryResult<Schemas['PublishPreview']>;
   track: Track;
   visibleTrack: Track;
 }

@@ -4,7 +4,7 @@ import type { ListedWalk } from '../../hooks/walks/useMyWalks';
 import { getPanelStyle } from '../../styles/surfaces';
 import { createStylesHook } from '../../styles/theme';
 import { radius, spacing } from '../../styles/tokens';
-import { formatDistance, formatDuration, formatPace } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatDuration, formatPace } from '../../utils/formatMeasurements';
 import { Skeleton, SkeletonBlock } from '../common/Skeleton';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -33,7 +33,7 @@ export function WalkRow({ walk, onPress }: { walk: ListedWalk; onPress(): void }
           {formatWalkDate(walk.startedAt)}
         </Text>
         <Text variant="small">
-          <Text variant="smallStrong">{formatDistance(distanceM, units, 2)}</Text>
+          <Text variant="smallStrong">{formatDistanceWithUnit(distanceM, units, 2)}</Text>
           {movingSeconds > 0 &&
             ` · ${formatDuration(movingSeconds)} · ${formatPace(movingSeconds, distanceM, units)}\u00A0min/${units}`}
         </Text>

@@ -3,7 +3,7 @@ import { useUnits } from '../../context/UserScopeContext';
 import type { WalkStatistics } from '../../recording/walkStatistics';
 import {
   formatClockDuration,
-  formatDistance,
+  formatDistanceWithUnit,
   formatElevation,
   formatPace,
 } from '../../utils/formatMeasurements';
@@ -12,7 +12,7 @@ import { StatisticsRow } from '../common/StatisticsRow';
 export function WalkStatisticsRow({ walk }: { walk: WalkStatistics }): ReactElement {
   const units = useUnits();
   const { distanceM, movingSeconds, elevationGainM } = walk;
-  const statistics = [{ label: 'Distance', value: formatDistance(distanceM, units, 2) }];
+  const statistics = [{ label: 'Distance', value: formatDistanceWithUnit(distanceM, units, 2) }];
   // An imported file can lack timestamps or altitudes.
   if (movingSeconds > 0) {
     statistics.push(

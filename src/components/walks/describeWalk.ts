@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import { limits } from '../../api/generated/limits';
 import { isLongEnoughToSave, MIN_WALK_DISTANCE_M } from '../../recording/walkStatistics';
-import { formatDistance, type Units } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, type Units } from '../../utils/formatMeasurements';
 import type { Track } from '../../utils/geometry';
 
 export function isLongEnoughToPublish(walk: { distanceM: number }): boolean {
@@ -9,7 +9,7 @@ export function isLongEnoughToPublish(walk: { distanceM: number }): boolean {
 }
 
 export function describeRouteMinimum(units: Units): string {
-  const minimum = formatDistance(limits.routeDistanceM.min, units, units === 'km' ? 1 : 2);
+  const minimum = formatDistanceWithUnit(limits.routeDistanceM.min, units, units === 'km' ? 1 : 2);
   return `A route needs a walk of at least ${minimum}.`;
 }
 
@@ -31,7 +31,7 @@ export function formatWalkDate(startedAt: string): string {
 /** A queued walk cannot be cropped, so one that the server would refuse must not be queued. */
 export function describeLengthError(walk: { distanceM: number }, units: Units): string | null {
   if (walk.distanceM > limits.walkDistanceM.max) {
-    const maxDistance = formatDistance(limits.walkDistanceM.max, units, 0);
+    const maxDistance = formatDistanceWithUnit(limits.walkDistanceM.max, units, 0);
     return `Crop this walk to ${maxDistance} or less to save it.`;
   }
   return isLongEnoughToSave(walk)

@@ -15,7 +15,7 @@ export function LocationPermissionScreen(): ReactElement {
   const { onboardingStore } = useUserScope();
   const closePrompt = () => onboardingStore.setState({ isLocationPromptAnswered: true });
 
-  async function requestPermission() {
+  async function allowLocation() {
     await permissions.requestForegroundLocation().catch(crashReporter.reportError);
     closePrompt();
   }
@@ -26,7 +26,7 @@ export function LocationPermissionScreen(): ReactElement {
       kind="tab"
       footer={
         <>
-          <Button label="Allow location" icon="crosshairs-gps" onPress={requestPermission} />
+          <Button label="Allow location" icon="crosshairs-gps" onPress={allowLocation} />
           <Button label="Not now" variant="link" onPress={closePrompt} />
         </>
       }

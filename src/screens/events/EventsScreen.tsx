@@ -16,7 +16,7 @@ import { OriginRow } from '../../components/places/OriginRow';
 import { useUnits } from '../../context/UserScopeContext';
 import { useTabPressRefetch } from '../../hooks/useTabPressRefetch';
 import { spacing } from '../../styles/tokens';
-import { formatDistance } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit } from '../../utils/formatMeasurements';
 import type { Coordinate } from '../../utils/geometry';
 
 type EventSection = 'nearby' | 'own';
@@ -58,7 +58,7 @@ export function EventsScreen(): ReactElement {
 }
 
 function NearbyEvents({ origin, onHost }: { origin: Coordinate; onHost(): void }) {
-  const radius = formatDistance(limits.eventRadiusKm.default * 1000, useUnits(), 0);
+  const radius = formatDistanceWithUnit(limits.eventRadiusKm.default * 1000, useUnits(), 0);
   return (
     <EventList
       query={useNearbyEventsQuery(origin)}

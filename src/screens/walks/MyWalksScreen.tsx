@@ -16,7 +16,7 @@ import { useGpxImport } from '../../hooks/walks/useGpxImport';
 import { useMyWalks } from '../../hooks/walks/useMyWalks';
 import type { ScreenProps } from '../../navigation/parameters';
 import { spacing } from '../../styles/tokens';
-import { formatDistance, formatDuration } from '../../utils/formatMeasurements';
+import { formatDistanceWithUnit, formatDuration } from '../../utils/formatMeasurements';
 
 export function MyWalksScreen({ navigation }: ScreenProps<'MyWalks'>): ReactElement {
   const { query, walks, totals } = useMyWalks();
@@ -79,7 +79,7 @@ function TotalsPanel({ totals }: { totals: Schemas['WalkTotals'] }): ReactElemen
       <StatisticsRow
         statistics={[
           { label: totals.walkCount === 1 ? 'Walk' : 'Walks', value: String(totals.walkCount) },
-          { label: 'Total distance', value: formatDistance(totals.distanceM, units) },
+          { label: 'Total distance', value: formatDistanceWithUnit(totals.distanceM, units) },
           { label: 'Total time', value: formatDuration(totals.movingSeconds) },
         ]}
       />

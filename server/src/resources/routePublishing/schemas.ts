@@ -38,13 +38,13 @@ export type RouteInput = z.infer<typeof routeInputSchema>;
 export const routePreviewInputSchema = z
   .object({ ...sourceTrackShape, ...publicEndsShape })
   .superRefine(validateTrack)
-  .meta({ id: 'RoutePreviewInput' });
+  .meta({ id: 'PublishPreviewInput' });
 
 const visibleRouteShape = { ...encodedTrackSchema.shape, isPartlyHidden: z.boolean() };
 
 export const routePreviewSchema = z
   .object({ ...visibleRouteShape, mappedObstacles: mappedObstaclesSchema })
-  .meta({ id: 'RoutePreview' });
+  .meta({ id: 'PublishPreview' });
 
 export const publishedRouteSchema = z
   .object({ id: idSchema, areaName: z.string(), distanceM: z.int(), ...visibleRouteShape })

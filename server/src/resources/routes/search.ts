@@ -4,6 +4,7 @@ import { compileOnce, type Operands } from '../../database/compileOnce.js';
 import type { Database } from '../../database/connection.js';
 import { asPreparedStatement } from '../../database/preparedStatements.js';
 import type { ViewerContext } from '../../http/defineOperation.js';
+import { SerializedJson } from '../../http/serializedJson.js';
 import { limits } from '../../limits.js';
 import { idSchema } from '../../schemas/common.js';
 import { createPageQuerySchema, toPage } from '../../schemas/pagination.js';
@@ -43,6 +44,9 @@ export const routeSearchPageSchema = z
 type RouteSearch = z.infer<typeof routeSearchSchema>;
 type RouteSearchPage = z.infer<typeof routeSearchPageSchema>;
 
+/** Each item is the JSON text of a route summary. */
+type SerializedItemPage = Omit<RouteSearchPage, 'items'> & { items: string[] };
+
 type SearchValues = FilterValues & {
   lat: number;
   lng: number;
@@ -73,7 +77,11 @@ function selectNearestRoutes(
   return database
     .selectFrom(nearestRoutes.as('nearest'))
     .innerJoin('routes', 'routes.id', 'nearest.id')
-    .select([selectRouteSummary(values.viewerId).as('summary'), 'distance'])
+    .select([
+      'nearest.id',
+      'distance',
+      sql<string>`${selectRouteSummary(values.viewerId)}::text`.as('json'),
+    ])
     .orderBy('distance')
     .orderBy('nearest.id')
     .limit(values.rowCount);
@@ -87,7 +95,7 @@ async function searchWithinRadius(
   { database, viewerId }: ViewerContext,
   search: RouteSearch,
   radiusM: number,
-): Promise<RouteSearchPage> {
+): Promise<SerializedItemPage> {
   const { lat, lng, limit, cursor: [lastDistance, lastId] = [0, NIL_ID] } = search;
   const values: SearchValues = {
     ...toFilterValues(viewerId, search),
@@ -105,24 +113,25 @@ async function searchWithinRadius(
   const page = toPage(
     rows,
     limit,
-    row => [row.distance, row.summary.id, radiusM],
-    row => row.summary,
+    row => [row.distance, row.id, radiusM],
+    row => row.json,
   );
   return { ...page, radiusM };
+}
+
+function serializePage({ items, nextCursor, radiusM }: SerializedItemPage): string {
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)},"radiusM":${radiusM}}`;
 }
 
 /** Matching routes, nearest start first. */
 export async function searchRoutes(
   context: ViewerContext,
   search: RouteSearch,
-): Promise<RouteSearchPage> {
+): Promise<SerializedJson<RouteSearchPage>> {
   const fixedRadiusM = search.cursor?.[2] ?? search.radius;
-  const page = await searchWithinRadius(
-    context,
-    search,
-    fixedRadiusM ?? limits.routeRadiusM.default,
-  );
-  return page.items.length === 0 && fixedRadiusM === undefined
-    ? searchWithinRadius(context, search, limits.routeRadiusM.expanded)
-    : page;
+  let page = await searchWithinRadius(context, search, fixedRadiusM ?? limits.routeRadiusM.default);
+  if (page.items.length === 0 && fixedRadiusM === undefined) {
+    page = await searchWithinRadius(context, search, limits.routeRadiusM.expanded);
+  }
+  return new SerializedJson(serializePage(page));
 }
