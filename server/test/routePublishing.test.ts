@@ -114,7 +114,9 @@ test('refuses a walk under 500 m', async () => {
 });
 
 test('explains when nothing would be visible', async () => {
-  const walk = await saveWalk(owner, { track: createStraightTrack(510) });
+  const [outward] = createStraightTrack(190);
+  const track = [[...outward, ...outward.toReversed(), ...outward]];
+  const walk = await saveWalk(owner, { track });
   expect((await postRoute(owner, walk)).body.code).toBe('nothing_visible');
 });
 

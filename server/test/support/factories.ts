@@ -41,6 +41,8 @@ export async function createUser(server: TestServer, overrides = {}) {
     email: `${randomUUID()}@example.org`,
     emailVerifiedAt: new Date(),
     displayName: 'Maya',
+    // Fixed, so that privacy zones are the same in every run.
+    maskSecret: '00000000-0000-4000-8000-000000000001',
     ...overrides,
   });
   const { database, config, url } = server;
