@@ -2,7 +2,7 @@ import { DEFAULT_DEVICE_SETTINGS, SAMPLE_POSITION } from '../dev/fakes/deviceSet
 import { offsetCoordinate } from '../dev/tracks/generateTrack';
 import { TEST_PASSWORD } from './support/backend';
 import { expect, test } from './support/fixtures';
-import { listMapLabels } from './support/map';
+import { listDrawnNames } from './support/map';
 import type { Phone } from './support/phone';
 import {
   dragDistanceSlider,
@@ -157,7 +157,7 @@ test('a favourite opens offline with its details, reviews, map and photos', asyn
   await openRoute(phone, 'Harbour path');
 
   await expect(phone.getText('Ducks at the far end.')).toBeVisible();
-  await expect.poll(() => listMapLabels(phone, 'region')).not.toEqual([]);
+  await expect.poll(() => listDrawnNames(phone, 'region', 'symbol')).not.toEqual([]);
   const photo = phone.getButton('Open photo 1 of 1').first().locator('img');
   await expect.poll(() => photo.evaluate(image => image.naturalWidth)).toBeGreaterThan(0);
 });

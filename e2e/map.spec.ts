@@ -2,7 +2,7 @@ import { SAMPLE_POSITION } from '../dev/fakes/deviceSettings';
 import { offsetCoordinate } from '../dev/tracks/generateTrack';
 import { startBackend } from './support/backend';
 import { expect, test } from './support/fixtures';
-import { importStreet, listMapLabels, waitForOfflineTiles } from './support/map';
+import { importStreet, listDrawnNames, waitForOfflineTiles } from './support/map';
 import { launchPhone } from './support/phone';
 import { publishRoute } from './support/routes';
 
@@ -19,7 +19,9 @@ test('shows a labelled street map with the API stopped, and contacts no other ho
 
   await phone.openTab('Record');
 
-  await expect.poll(() => listMapLabels(phone, 'region')).toContain('Svante Olssonin puistokuja');
+  await expect
+    .poll(() => listDrawnNames(phone, 'region', 'symbol'))
+    .toContain('Svante Olssonin puistokuja');
   expect(origins).toEqual(new Set([new URL(page.url()).origin, backend.apiUrl]));
 });
 
@@ -51,5 +53,5 @@ test('a favourite outside the bundle shows its street map offline', async ({
   await phone.forceQuitAndRelaunch();
   await phone.openLink(`pramble://routes/${route.id}`);
 
-  await expect.poll(() => listMapLabels(phone, 'server')).toContain('Harbour Road');
+  await expect.poll(() => listDrawnNames(phone, 'server', 'line')).toContain('Harbour Road');
 });

@@ -8,18 +8,22 @@ import type { Backend } from './backend';
 import { expect, test } from './fixtures';
 import type { Phone } from './phone';
 
-/** Returns the names that the visible map has drawn as labels from `source`. */
-export function listMapLabels({ page }: Phone, source: 'overview' | 'server' | 'region') {
+/** Returns the names of the features from `source` that the visible map has drawn as `layerType`. */
+export function listDrawnNames(
+  { page }: Phone,
+  source: 'overview' | 'server' | 'region',
+  layerType: 'symbol' | 'line',
+) {
   return page
     .getByTestId('map')
     .filter({ visible: true })
     .evaluate(
-      (container: HTMLElement & { map: MapLibreMap }, sourceId) =>
+      (container: HTMLElement & { map: MapLibreMap }, [sourceId, type]) =>
         container.map
           .queryRenderedFeatures()
-          .filter(feature => feature.source === sourceId && feature.layer.type === 'symbol')
+          .filter(feature => feature.source === sourceId && feature.layer.type === type)
           .map(feature => feature.properties.name),
-      source,
+      [source, layerType],
     );
 }
 
